@@ -1,0 +1,9 @@
+export function createTestSecureStore() {
+  const items = new Map();
+  return {
+    getItem: jest.fn(async (key) => items.get(key) ?? null),
+    setItem: jest.fn(async (key, value) => {
+      items.set(key, value);
+    }),
+  };
+}
