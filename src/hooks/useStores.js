@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+
+import { useServices } from './useServices';
+
+export function useSettingsStore(selector) {
+  return useStore(useServices().settingsStore, selector);
+}
+
+export function useAccountStore(selector) {
+  return useStore(useServices().accountStore, selector);
+}
+
+export function useToastStore(selector) {
+  return useStore(useServices().toastStore, selector);
+}
+
+export function useConversationStore(selector) {
+  return useStore(useServices().conversation.store, selector);
+}
+
+export function useIsOnline() {
+  return useStore(useServices().networkStore, (state) => state.isOnline);
+}

@@ -1,0 +1,5 @@
+export const conversations = `
+  CREATE TABLE conversations (
+    id TEXT PRIMARY KEY
+  );
+`;

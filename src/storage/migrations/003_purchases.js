@@ -1,0 +1,5 @@
+export const purchases = `
+  CREATE TABLE purchases (
+    id TEXT PRIMARY KEY
+  );
+`;
