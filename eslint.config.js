@@ -55,8 +55,15 @@ module.exports = defineConfig([
     rules: { 'prefer-const': 'error' },
   },
   {
+    // The rule mistakes expo-audio's re-exported native module for a namespace import.
+    files: ['src/device/recorder*.js'],
+    rules: { 'import/namespace': 'off' },
+  },
+  {
     files: ['*.config.js', 'dev/*.config.js', 'scripts/**', ...testFiles],
     languageOptions: { globals: globals.node },
+    // These files run in Node, where Metro does not inline process.env.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['**/*.test.js', 'test/**'],
