@@ -20,7 +20,7 @@ function createFormData(fields) {
 }
 
 /**
- * Every method rejects with an ApiError.
+ * A failed call rejects with an ApiError.
  * @param {{baseUrl: string, installId: string}} options
  */
 export function createApiClient({ baseUrl, installId }) {
@@ -43,13 +43,20 @@ export function createApiClient({ baseUrl, installId }) {
   }
 
   return {
-    getHealth: () => sendRequest('GET', '/healthz'),
+    /** Completes the TCP and TLS handshakes ahead of an upload. A failure is left to the upload. */
+    openConnection: () => Promise.allSettled([sendRequest('GET', '/healthz')]),
 
     /** @returns {Promise<Schemas['Account']>} */
     getAccount: () => sendRequest('GET', '/account'),
 
-    /** @returns {Promise<Schemas['RecoveryCode']>} */
-    createRecoveryCode: () => sendRequest('POST', '/account/recovery-code'),
+    /**
+     * @param {string|null} storedCode Is returned as long as it belongs to this account.
+     * @returns {Promise<Schemas['RecoveryCode']>}
+     */
+    createRecoveryCode: (storedCode) =>
+      sendRequest('POST', '/account/recovery-code', {
+        body: storedCode ? { recoveryCode: storedCode } : undefined,
+      }),
 
     /** @returns {Promise<Schemas['Account']>} */
     restoreAccount: (recoveryCode) =>

@@ -1,10 +1,12 @@
 import { MIGRATIONS } from './migrations';
 
 // secure_delete overwrites deleted text, which would otherwise stay in the file's free pages.
+// temp_store keeps text out of temporary files, for which Android also has no directory.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
   PRAGMA busy_timeout = 5000;
 `;
 
@@ -16,12 +18,13 @@ const CONNECTION_PRAGMAS = `
  * @param {string[]} [migrations]
  */
 export async function prepareDatabase(connection, migrations = MIGRATIONS) {
-  let lastWrite = Promise.resolve();
+  let lastOperation = Promise.resolve();
 
-  // Transactions share one connection, so an overlapping BEGIN would abort the open one.
-  function enqueueWrite(operation) {
-    const result = lastWrite.then(operation);
-    lastWrite = Promise.allSettled([result]);
+  // One operation at a time: on a shared connection an overlapping BEGIN aborts the open
+  // transaction, and VACUUM and checkpoints fail while a SELECT is open.
+  function enqueueOperation(operation) {
+    const result = lastOperation.then(operation);
+    lastOperation = Promise.allSettled([result]);
     return result;
   }
 
@@ -47,13 +50,14 @@ export async function prepareDatabase(connection, migrations = MIGRATIONS) {
   }
 
   return {
-    getAll: (sql, params = []) => connection.getAllAsync(sql, params),
-    getFirst: (sql, params = []) => connection.getFirstAsync(sql, params),
+    getAll: (sql, params = []) => enqueueOperation(() => connection.getAllAsync(sql, params)),
+    getFirst: (sql, params = []) => enqueueOperation(() => connection.getFirstAsync(sql, params)),
     /** Runs one writing statement. */
-    runStatement: (sql, params = []) => enqueueWrite(() => connection.runAsync(sql, params)),
+    runStatement: (sql, params = []) => enqueueOperation(() => connection.runAsync(sql, params)),
     /** Runs `operation(connection)` in one transaction. */
-    runTransaction: (operation) => enqueueWrite(() => runTransaction(operation)),
+    runTransaction: (operation) => enqueueOperation(() => runTransaction(operation)),
     /** Empties the write-ahead log, which keeps copies of deleted rows. */
-    truncateLog: () => enqueueWrite(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
+    truncateLog: () =>
+      enqueueOperation(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
   };
 }

@@ -1,0 +1,46 @@
+import { createAttemptRepository } from '../../storage/attemptRepository';
+
+const RETRY_DELAY_MS = 5000;
+
+/**
+ * A response can be lost after the server charged. So each attempt is stored before its upload,
+ * and one that is not confirmed is cancelled, across reconnects and relaunches.
+ */
+export function createCancelQueue({ api, database, accountStore, networkStore, toastStore }) {
+  const attemptRepository = createAttemptRepository(database);
+  // Uploading or confirmed. A confirmed id stays here: a flush may have listed it already.
+  const protectedIds = new Set();
+  let retryTimer;
+
+  async function flushCancels() {
+    if (!networkStore.getState().isOnline) return;
+    try {
+      const turnIds = await attemptRepository.listAttemptIds();
+      for (const turnId of turnIds.filter((id) => !protectedIds.has(id))) {
+        accountStore.getState().applyBalance(await api.cancelTurn(turnId));
+        await attemptRepository.deleteAttempt(turnId);
+      }
+    } catch {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(flushCancels, RETRY_DELAY_MS);
+    }
+  }
+
+  return {
+    flushCancels,
+
+    registerAttempt(turnId) {
+      protectedIds.add(turnId);
+      return attemptRepository.insertAttempt(turnId);
+    },
+
+    confirmAttempt(turnId) {
+      attemptRepository.deleteAttempt(turnId).catch(toastStore.getState().showStorageError);
+    },
+
+    cancelAttempt(turnId) {
+      protectedIds.delete(turnId);
+      flushCancels();
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import turnLimits from '../generated/turnLimits.json';
+import { estimateChargeSec } from './chargeEstimate';
+
+// A shorter recording is a double tap, and Android cannot stop a recorder that early.
+const MIN_RECORDING_MS = 500;
+const NO_SPEECH_TIMEOUT_MS = 6000;
+const CAP_WARNING_MS = 5000;
+
+/**
+ * @typedef {'complete'|'nothingHeard'|'lengthCap'|'noSpeechAtCap'|'balanceCap'} RecordingOutcome
+ * @typedef {'tapToFinish'|'lengthCap'|'balanceCap'} RecordingWarning
+ */
+
+/**
+ * Decides, for one metering sample, whether a recording closes and what its speaker is told.
+ * @param {object} state
+ * @param {number} state.durationMs
+ * @param {number} state.speechDurationMs 0 while the detector has found no speech.
+ * @param {boolean} state.isEndOfSpeech
+ * @param {boolean} state.isQuiet The metering is valid and shows that nobody spoke.
+ * @param {boolean} state.isFinishRequested The speaker tapped, or released a hold.
+ * @param {import('./chargeEstimate').TurnRoute} state.route
+ * @param {number} state.balanceSec
+ * @returns {{speechMs: number, outcome?: RecordingOutcome, warning?: RecordingWarning}}
+ */
+export function assessRecording(state) {
+  const { durationMs, speechDurationMs, isFinishRequested, route, balanceSec } = state;
+  const hasSpeech = speechDurationMs > 0;
+
+  if (isFinishRequested && durationMs < MIN_RECORDING_MS) {
+    return { speechMs: 0, outcome: 'nothingHeard' };
+  }
+  if (!hasSpeech && state.isQuiet) {
+    const isOver = isFinishRequested || durationMs >= NO_SPEECH_TIMEOUT_MS;
+    return isOver ? { speechMs: 0, outcome: 'nothingHeard' } : { speechMs: 0 };
+  }
+
+  // Without usable metering, the whole recording counts as speech.
+  const speechMs = hasSpeech ? speechDurationMs : durationMs;
+  const chargedMs = Math.max(speechMs, durationMs - turnLimits.maxFreeSilenceMs);
+  const reachesBalanceIn = (delayMs) => estimateChargeSec(chargedMs + delayMs, route) >= balanceSec;
+  const reachesLengthIn = (delayMs) => durationMs + delayMs >= turnLimits.maxRecordingMs;
+
+  if (isFinishRequested || state.isEndOfSpeech) return { speechMs, outcome: 'complete' };
+  if (reachesBalanceIn(0)) return { speechMs, outcome: 'balanceCap' };
+  if (reachesLengthIn(0)) return { speechMs, outcome: hasSpeech ? 'lengthCap' : 'noSpeechAtCap' };
+  if (reachesBalanceIn(CAP_WARNING_MS)) return { speechMs, warning: 'balanceCap' };
+  if (reachesLengthIn(CAP_WARNING_MS)) return { speechMs, warning: 'lengthCap' };
+  if (!hasSpeech && durationMs >= NO_SPEECH_TIMEOUT_MS) return { speechMs, warning: 'tapToFinish' };
+  return { speechMs };
+}
