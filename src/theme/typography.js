@@ -6,6 +6,7 @@ export const textVariants = {
   title: { fontSize: 24, lineHeight: 31, weight: 700, maxScale: 1.5 },
   headline: { fontSize: 17, lineHeight: 22, weight: 700, maxScale: 2 },
   body: { fontSize: 16, lineHeight: 22, weight: 500, maxScale: 2 },
+  secondary: { fontSize: 15, lineHeight: 21, weight: 500, maxScale: 2 },
   label: { fontSize: 15, lineHeight: 20, weight: 700, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, weight: 600, maxScale: 2 },
 };

@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { useScrollToNewest } from '../../hooks/useScrollToNewest';
+import { useConversationStore } from '../../hooks/useStores';
+import { OWNER, PARTNER } from '../../utils/speakers';
+import { FailedBubble } from './FailedBubble';
+import { PaneIntroduction } from './PaneIntroduction';
+import { PendingBubble } from './PendingBubble';
+import { TurnBubble } from './TurnBubble';
+
+const PENDING_ROW_ID = 'pending';
+const ROW_ENTRANCE = FadeInDown.duration(180);
+
+function BubbleRow({ rowId, onHeightChange, children }) {
+  return (
+    <View onLayout={(event) => onHeightChange(rowId, event.nativeEvent.layout.height)}>
+      <Animated.View entering={ROW_ENTRANCE}>{children}</Animated.View>
+    </View>
+  );
+}
+
+const TurnRow = memo(function TurnRow({ turn, onHeightChange, ...bubbleProps }) {
+  return (
+    <BubbleRow rowId={turn.id} onHeightChange={onHeightChange}>
+      {turn.status === 'done' ? (
+        <TurnBubble turn={turn} {...bubbleProps} />
+      ) : (
+        <FailedBubble turn={turn} />
+      )}
+    </BubbleRow>
+  );
+});
+
+/**
+ * The turns in one reader's language, newest at the bottom. Only its speaker sees a failed turn.
+ * @param {{reader: import('../../utils/speakers').Speaker}} props
+ */
+export const BubbleList = memo(function BubbleList({ reader }) {
+  const turns = useConversationStore((state) => state.turns);
+  const pendingSpeaker = useConversationStore(({ activeTurn }) =>
+    activeTurn?.status === 'processing' ? activeTurn.speaker : null,
+  );
+  const isInviting = useConversationStore(
+    (state) => reader === PARTNER && !state.conversation.invitationShown,
+  );
+
+  const translations = turns.filter((turn) => turn.speaker !== reader && turn.status === 'done');
+  const latestTranslation = translations.at(-1);
+  const visibleTurns = turns.filter((turn) => {
+    if (turn.speaker === reader) return true;
+    return isInviting ? turn === latestTranslation : turn.status === 'done';
+  });
+  const newestRowId = pendingSpeaker ? PENDING_ROW_ID : visibleTurns.at(-1)?.id;
+  const isEmpty = newestRowId === undefined;
+  const { scrollViewProps, setRowHeight } = useScrollToNewest(newestRowId);
+
+  return (
+    <ScrollView testID="bubble-list" contentContainerStyle={styles.content} {...scrollViewProps}>
+      {isInviting && <PaneIntroduction kind="invitation" isCondensed={!isEmpty} />}
+      {reader === OWNER && isEmpty && <PaneIntroduction kind="guide" isCondensed />}
+      {visibleTurns.map((turn) => (
+        <TurnRow
+          key={turn.id}
+          turn={turn}
+          reader={reader}
+          isLatestTranslation={turn === latestTranslation}
+          hasAccuracyHint={isInviting || turn === translations[0]}
+          onHeightChange={setRowHeight}
+        />
+      ))}
+      {pendingSpeaker && (
+        <BubbleRow rowId={PENDING_ROW_ID} onHeightChange={setRowHeight}>
+          <PendingBubble isOwn={pendingSpeaker === reader} />
+        </BubbleRow>
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'flex-end', gap: 8 },
+});

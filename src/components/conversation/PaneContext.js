@@ -1,0 +1,35 @@
+import { createContext, useContext } from 'react';
+
+import { TextLanguageContext } from '../../i18n/TextLanguageContext';
+import { useConversationStore } from '../../hooks/useStores';
+import { PaletteContext, useColors } from '../../theme/PaletteContext';
+import { partnerPalette } from '../../theme/palettes';
+import { getLanguagePair, PARTNER } from '../../utils/speakers';
+
+/** Half a screen has room for only this much growth of its fixed controls. */
+export const CONTROL_MAX_FONT_SCALE = 1.3;
+
+/** True in a pane that is too short for a two-line translation at full size. */
+export const CompactPaneContext = createContext(false);
+
+export function useIsCompactPane() {
+  return useContext(CompactPaneContext);
+}
+
+/**
+ * Gives its children the language and the colors of one reader.
+ * @param {{reader: import('../../utils/speakers').Speaker}} props
+ */
+export function ReaderProvider({ reader, children }) {
+  const ownerPalette = useColors();
+  const language = useConversationStore(
+    (state) => getLanguagePair(state.conversation, reader).sourceLang,
+  );
+  return (
+    <TextLanguageContext value={language}>
+      <PaletteContext value={reader === PARTNER ? partnerPalette : ownerPalette}>
+        {children}
+      </PaletteContext>
+    </TextLanguageContext>
+  );
+}

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { usePaneTranslation } from '../../i18n/TextLanguageContext';
+import { AppText } from '../common/AppText';
+import { useIsCompactPane } from './PaneContext';
+
+/**
+ * What a reader sees before their first turn: the partner's invitation or the owner's guide.
+ * @param {object} props
+ * @param {'invitation'|'guide'} props.kind
+ * @param {boolean} props.isCondensed Uses the smaller title, to leave room for a bubble.
+ */
+export function PaneIntroduction({ kind, isCondensed }) {
+  const t = usePaneTranslation();
+  const isCompact = useIsCompactPane();
+  const hasLargeTitle = !isCondensed && !isCompact;
+
+  return (
+    <View testID={kind} style={[styles.container, hasLargeTitle && styles.spacious]}>
+      <AppText
+        role="heading"
+        variant={hasLargeTitle ? 'display' : 'title'}
+        color={kind === 'invitation' && isCondensed ? 'accent' : 'text'}
+        isCentered
+      >
+        {t(`${kind}.title`)}
+      </AppText>
+      <AppText variant={isCompact ? 'caption' : 'body'} color="textMuted" isCentered>
+        {t(`${kind}.body`)}
+      </AppText>
+      <AppText variant="caption" color="textMuted" isCentered>
+        {t(`${kind}.note`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingHorizontal: 4 },
+  spacious: { gap: 10 },
+});
