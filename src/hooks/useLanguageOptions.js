@@ -24,7 +24,7 @@ export function useLanguageOptions(selectedCode, searchText) {
   const recentLanguages = useSettingsStore((settings) => settings.recentLanguages);
 
   return useMemo(() => {
-    const query = normalizeSearchText(searchText);
+    const query = normalizeSearchText(searchText).trim();
     const collator = new Intl.Collator(i18n.language);
     const leadingCodes = [selectedCode, ...recentLanguages];
     const getRank = ({ code }) =>

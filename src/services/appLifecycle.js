@@ -50,6 +50,7 @@ export function startAppLifecycle(services) {
     adapters.network.subscribe(networkStore.getState().setIsOnline),
     networkStore.subscribe(handleConnectivity),
   ];
+  onlineManager.setOnline(networkStore.getState().isOnline);
   conversation.deleteTemporaryAudio();
   handleForeground();
 

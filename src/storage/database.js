@@ -1,12 +1,10 @@
 import { MIGRATIONS } from './migrations';
 
 // secure_delete overwrites deleted text, which would otherwise stay in the file's free pages.
-// temp_store keeps text out of temporary files, for which Android also has no directory.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
-  PRAGMA temp_store = MEMORY;
   PRAGMA busy_timeout = 5000;
 `;
 

@@ -1,6 +1,7 @@
 import { createAttemptRepository } from '../../storage/attemptRepository';
+import { createBackoffTimer } from '../../utils/backoffTimer';
 
-const RETRY_DELAY_MS = 5000;
+const RETRY_DELAYS = { initialDelayMs: 2000, maxDelayMs: 30_000 };
 
 /**
  * A response can be lost after the server charged. So each attempt is stored before its upload,
@@ -10,7 +11,7 @@ export function createCancelQueue({ api, database, accountStore, networkStore, t
   const attemptRepository = createAttemptRepository(database);
   // Uploading or confirmed. A confirmed id stays here: a flush may have listed it already.
   const protectedIds = new Set();
-  let retryTimer;
+  const retryTimer = createBackoffTimer(flushCancels, RETRY_DELAYS);
 
   async function flushCancels() {
     if (!networkStore.getState().isOnline) return;
@@ -20,9 +21,9 @@ export function createCancelQueue({ api, database, accountStore, networkStore, t
         accountStore.getState().applyBalance(await api.cancelTurn(turnId));
         await attemptRepository.deleteAttempt(turnId);
       }
+      retryTimer.reset();
     } catch {
-      clearTimeout(retryTimer);
-      retryTimer = setTimeout(flushCancels, RETRY_DELAY_MS);
+      retryTimer.schedule();
     }
   }
 
