@@ -19,7 +19,9 @@ export function RecoveryTips() {
           <IconBadge icon={icon} />
           <View style={styles.text}>
             <AppText variant="headline">{t(`recovery.${name}Title`)}</AppText>
-            <AppText color="textMuted">{t(`recovery.${name}Body`)}</AppText>
+            <AppText variant="secondary" color="textMuted">
+              {t(`recovery.${name}Body`)}
+            </AppText>
           </View>
         </View>
       ))}
