@@ -1,0 +1,61 @@
+package app
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+
+	"twofold/server/internal/httpapi"
+	"twofold/server/internal/jobs"
+)
+
+// ListenAndServe calls Serve with a listener on HTTP_ADDRESS.
+func (a *App) ListenAndServe(ctx context.Context, extensions httpapi.Extensions) error {
+	listener, err := net.Listen("tcp", a.config.HTTP.Address)
+	if err != nil {
+		return fmt.Errorf("HTTP_ADDRESS is unusable: %w", err)
+	}
+	return a.Serve(ctx, listener, extensions)
+}
+
+// Serve handles requests and runs jobs until ctx ends, and then lets open turns finish.
+func (a *App) Serve(ctx context.Context, listener net.Listener, extensions httpapi.Extensions) error {
+	defer listener.Close()
+	httpServer, err := httpapi.NewServer(a.config.HTTP, a.Services).BuildHTTPServer(extensions)
+	if err != nil {
+		return err
+	}
+	jobRunner, err := jobs.Start(a.redisClient, a.config.Redis.KeyPrefix, a.config.Jobs,
+		jobs.Services{Purchases: a.Purchases, Turns: a.Turns, Mail: a.mail})
+	if err != nil {
+		return err
+	}
+	defer jobRunner.Stop()
+	defer a.drainRequests(httpServer)
+
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- httpServer.Serve(listener) }()
+	slog.Info("listening", "address", listener.Addr().String())
+
+	select {
+	case <-ctx.Done():
+		return nil
+	case err := <-serveErrors:
+		return fmt.Errorf("serve HTTP: %w", err)
+	}
+}
+
+// drainRequests waits for open requests and running synthesis. Whatever still runs after
+// SHUTDOWN_TIMEOUT is aborted and refunded.
+func (a *App) drainRequests(httpServer *http.Server) {
+	slog.Info("shutting down")
+	ctx, cancel := context.WithTimeout(context.Background(), a.config.ShutdownTimeout)
+	defer cancel()
+	if err := httpServer.Shutdown(ctx); err != nil {
+		slog.Warn("aborting open requests", "error", err)
+		httpServer.Close()
+	}
+	a.Turns.Drain(ctx)
+}
