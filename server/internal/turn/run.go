@@ -3,9 +3,7 @@ package turn
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
-	"unicode"
 
 	"github.com/google/uuid"
 
@@ -99,8 +97,7 @@ func (s *Service) translateRecording(ctx context.Context, request Request) (sour
 	if err != nil {
 		return "", "", fmt.Errorf("transcribe: %w", err)
 	}
-	// Providers transcribe silence as an empty string or as punctuation.
-	if !strings.ContainsFunc(sourceText, isLetterOrNumber) {
+	if sourceText == "" {
 		return "", "", errEmptyTranscript
 	}
 
@@ -113,8 +110,4 @@ func (s *Service) translateRecording(ctx context.Context, request Request) (sour
 		return "", "", fmt.Errorf("translate: %w", err)
 	}
 	return sourceText, translatedText, nil
-}
-
-func isLetterOrNumber(character rune) bool {
-	return unicode.In(character, unicode.Letter, unicode.Number)
 }

@@ -13,6 +13,7 @@ import (
 
 // Provider is the cloud speech provider. Its errors wrap those of package speech.
 type Provider interface {
+	// Transcribe returns "" for a recording without words.
 	Transcribe(ctx context.Context, recording audio.Recording, source language.Language) (string, error)
 	Translate(ctx context.Context, request speech.TranslationRequest) (string, error)
 	// Synthesize returns MP3 audio.
