@@ -1,4 +1,5 @@
 import { normalizeSearchText, parseSearchTerms } from '../utils/searchText';
+import { runPendingErasures, scheduleErasure } from './textErasure';
 
 /**
  * @typedef {object} SavedTurn
@@ -91,7 +92,11 @@ export function createConversationRepository(database) {
            AND conversation_id IN (SELECT id FROM conversations WHERE ${condition})`,
         params,
       );
-      await connection.runAsync(`DELETE FROM conversations WHERE ${condition}`, params);
+      const { changes } = await connection.runAsync(
+        `DELETE FROM conversations WHERE ${condition}`,
+        params,
+      );
+      if (changes > 0) await scheduleErasure(connection);
       return rows.map((row) => row.audio_path);
     });
   }
@@ -155,10 +160,11 @@ export function createConversationRepository(database) {
 
     /** @returns {Promise<string[]>} */
     async listAudioPaths() {
-      const rows = await database.getAll(
-        'SELECT audio_path FROM turns WHERE audio_path IS NOT NULL',
+      // This runs on every foreground, and one JSON value transfers faster than a row per turn.
+      const row = await database.getFirst(
+        'SELECT json_group_array(audio_path) AS paths FROM turns WHERE audio_path IS NOT NULL',
       );
-      return rows.map((row) => row.audio_path);
+      return JSON.parse(row.paths);
     },
 
     async countConversations() {
@@ -183,6 +189,6 @@ export function createConversationRepository(database) {
     deleteExpiredConversations: ({ startedBefore, excludedId = null }) =>
       deleteConversationsWhere(EXPIRY_CONDITION, [startedBefore, excludedId]),
 
-    eraseDeletedText: () => database.truncateLog(),
+    eraseDeletedText: () => runPendingErasures(database),
   };
 }

@@ -31,10 +31,10 @@ export const HistoryRowContent = memo(function HistoryRowContent({
       <View style={[styles.texts, !isStacked && styles.fill]}>
         <AppText variant="headline">{formatters.formatLanguagePair(conversation)}</AppText>
         <AppText
+          variant="secondary"
           color="textMuted"
           language={preview.language}
           numberOfLines={searchText !== '' || isStacked ? 2 : 1}
-          style={styles.preview}
         >
           {preview.segments.map(({ text, isMatch }, index) => (
             <Text key={index} style={isMatch && matchStyle}>
@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
   stackedRow: { flexDirection: 'column', gap: 4 },
   texts: { gap: 2 },
   fill: { flex: 1 },
-  preview: { fontSize: 15 },
   details: { alignItems: 'flex-end', gap: 6, paddingTop: 3 },
   stackedDetails: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
 });

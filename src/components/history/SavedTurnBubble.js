@@ -45,7 +45,7 @@ export function SavedTurnBubble({ turn, texts, isPlaying, onPlay, onStop, onCopy
             selectable
             color="textMuted"
             language={texts.partner.language}
-            style={styles.partnerText}
+            variant="secondary"
           >
             {texts.partner.text}
           </AppText>
@@ -90,7 +90,6 @@ const styles = StyleSheet.create({
   ownerBubble: { alignSelf: 'flex-end', borderBottomRightRadius: radii.tail },
   partnerBubble: { alignSelf: 'flex-start', borderBottomLeftRadius: radii.tail },
   texts: { direction: 'ltr', gap: 4, paddingHorizontal: 14, paddingTop: 12 },
-  partnerText: { fontSize: 15 },
   cutOffNote: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   footer: { flexDirection: 'row', alignItems: 'center', marginTop: -4, paddingLeft: 14 },
   caption: { flexGrow: 1, flexShrink: 1, marginRight: 8 },

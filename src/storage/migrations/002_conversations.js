@@ -29,4 +29,9 @@ export const conversations = `
   );
 
   CREATE INDEX turns_by_conversation ON turns (conversation_id, created_at);
+
+  -- One row per deletion whose text may still be in the file.
+  CREATE TABLE pending_erasures (
+    id INTEGER PRIMARY KEY AUTOINCREMENT
+  );
 `;
