@@ -27,6 +27,7 @@ type Hub struct {
 	subscriptions *registry
 	publishQueue  chan envelope
 	pingInterval  time.Duration
+	pongTimeout   time.Duration
 	// lifetime ends with Close.
 	lifetime   context.Context
 	cancel     context.CancelFunc
@@ -50,6 +51,7 @@ func NewHub(redisClient *redis.Client, keyPrefix string) *Hub {
 		subscriptions: newRegistry(),
 		publishQueue:  make(chan envelope, publishQueueSize),
 		pingInterval:  defaultPingInterval,
+		pongTimeout:   defaultPongTimeout,
 		lifetime:      lifetime,
 		cancel:        cancel,
 	}

@@ -13,9 +13,8 @@ import (
 
 const (
 	defaultPingInterval = 25 * time.Second
-	// missedPingLimit is the number of ping intervals without a pong that close a socket.
-	missedPingLimit = 3
-	writeTimeout    = 10 * time.Second
+	defaultPongTimeout  = 3 * defaultPingInterval
+	writeTimeout        = 10 * time.Second
 	// maxMessageBytes is small because the app sends no messages.
 	maxMessageBytes = 512
 )
@@ -50,7 +49,7 @@ func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, acc
 
 	go func() {
 		defer disconnect()
-		readUntilClosed(connection, missedPingLimit*h.pingInterval)
+		readUntilClosed(connection, h.pongTimeout)
 	}()
 	writeUntilClosed(ctx, connection, subscriber.queue, h.pingInterval)
 	return nil
