@@ -1,3 +1,4 @@
+const { withInfoPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.twofold.translator';
@@ -87,6 +88,15 @@ function createAppConfig(assetDirectory) {
   };
 }
 
+// Expo runs expo-dev-client's plugin whenever that package is installed, although only dev/ links it.
+function withoutDevClientKeys(config) {
+  return withInfoPlist(config, (plistConfig) => {
+    delete plistConfig.modResults.NSBonjourServices;
+    delete plistConfig.modResults.NSLocalNetworkUsageDescription;
+    return plistConfig;
+  });
+}
+
 function validateReleaseApiUrl(apiUrl = '') {
   if (!URL.canParse(apiUrl) || !apiUrl.startsWith('https://')) {
     throw new Error(
@@ -98,6 +108,8 @@ function validateReleaseApiUrl(apiUrl = '') {
 module.exports = () => {
   // Expo sets NODE_ENV to "production" for `expo export` and for native release builds.
   if (process.env.NODE_ENV === 'production') validateReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
-  return createAppConfig('./assets');
+  const config = createAppConfig('./assets');
+  config.plugins.push(['expo-dev-client', { addGeneratedScheme: false }]);
+  return withoutDevClientKeys(config);
 };
 module.exports.createAppConfig = createAppConfig;

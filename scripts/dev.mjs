@@ -47,6 +47,7 @@ while (!isStopping && !(await checkServerHealth())) await delay(HEALTH_POLL_INTE
 
 if (!isStopping) {
   startChild('expo', ['start', 'dev', '--dev-client', ...process.argv.slice(2)], {
-    env: { ...process.env, EXPO_PUBLIC_DEV_API_PORT: serverUrl.port },
+    // The project uses no Expo account or hosted service, so the CLI needs no internet access.
+    env: { EXPO_OFFLINE: '1', ...process.env, EXPO_PUBLIC_DEV_API_PORT: serverUrl.port },
   });
 }
