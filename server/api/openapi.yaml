@@ -20,9 +20,15 @@ paths:
     post:
       operationId: createRecoveryCode
       summary: Creates a recovery code. Earlier codes stay valid.
+      requestBody:
+        required: false
+        description: A stored code. If it still belongs to the caller, it is returned and none is created.
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RecoveryCode' }
       responses:
         '200':
-          description: The new code. The server stores only its hash.
+          description: The code. The server stores only its hash.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/RecoveryCode' }
