@@ -101,3 +101,8 @@ func startInstance(t testing.TB, server Server) *Server {
 	t.Cleanup(server.Stop)
 	return &server
 }
+
+// WithVariable returns a modifier for Start that sets one environment variable.
+func WithVariable(name, value string) func(*Setup) {
+	return func(setup *Setup) { setup.Environment[name] = value }
+}
