@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -9,9 +10,23 @@ import { PurchaseHistoryPlaceholder } from '../src/components/purchases/Purchase
 import { PurchaseRow } from '../src/components/purchases/PurchaseRow';
 import { scrollContentStyle } from '../src/components/purchases/scrollContentStyle';
 import { usePurchaseHistory } from '../src/hooks/usePurchases';
+import { useServices } from '../src/hooks/useServices';
+
+const DATE_OPTIONS = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+};
 
 export function PurchaseHistoryScreen() {
   const { t } = useTranslation('purchases');
+  const { formatLocale } = useServices();
+  const dateFormat = useMemo(
+    () => new Intl.DateTimeFormat(formatLocale, DATE_OPTIONS),
+    [formatLocale],
+  );
   const history = usePurchaseHistory();
   const hasPurchases = history.purchases.length > 0;
 
@@ -27,7 +42,7 @@ export function PurchaseHistoryScreen() {
       <ScreenHeader title={t('history.title')} />
       <FlatList
         data={history.purchases}
-        renderItem={({ item }) => <PurchaseRow purchase={item} />}
+        renderItem={({ item }) => <PurchaseRow purchase={item} dateFormat={dateFormat} />}
         ListHeaderComponent={hasPurchases && history.isStale ? staleBanner : null}
         ListFooterComponent={hasPurchases ? footer : null}
         ListEmptyComponent={<PurchaseHistoryPlaceholder history={history} />}

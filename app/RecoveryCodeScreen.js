@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Button } from '../src/components/common/Button';
-import { EmptyPlaceholder } from '../src/components/common/EmptyPlaceholder';
 import { Screen } from '../src/components/common/Screen';
 import { ScreenHeader } from '../src/components/common/ScreenHeader';
 import { PartnerWaitStrip } from '../src/components/conversation/PartnerWaitStrip';
 import { RecoveryCodePanel } from '../src/components/purchases/RecoveryCodePanel';
 import { RecoveryTips } from '../src/components/purchases/RecoveryTips';
 import { scrollContentStyle } from '../src/components/purchases/scrollContentStyle';
+import { UnreachablePlaceholder } from '../src/components/purchases/UnreachablePlaceholder';
 import { useRecoveryCode } from '../src/hooks/useAccountRecovery';
 
 export function RecoveryCodeScreen({ navigation }) {
@@ -22,19 +22,11 @@ export function RecoveryCodeScreen({ navigation }) {
       <ScreenHeader title={t('recovery.title')} />
       <ScrollView contentContainerStyle={scrollContentStyle}>
         {hasFailed ? (
-          <EmptyPlaceholder
-            icon="cloud-off"
-            tone="warning"
+          <UnreachablePlaceholder
             title={t('recovery.errorTitle')}
             message={t('recovery.errorBody')}
-          >
-            <Button
-              label={t('app:common.tryAgain')}
-              variant="secondary"
-              size="small"
-              onPress={refreshCode}
-            />
-          </EmptyPlaceholder>
+            onRetry={refreshCode}
+          />
         ) : (
           <>
             <RecoveryCodePanel recoveryCode={recoveryCode} />

@@ -30,7 +30,6 @@ export function RestoreScreen({ navigation }) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={scrollContentStyle}
         >
-          <AppText color="textMuted">{t('restore.intro')}</AppText>
           <RecoveryCodeField
             value={form.input}
             errorMessage={form.errorMessage}
@@ -42,6 +41,9 @@ export function RestoreScreen({ navigation }) {
             isBusy={form.isSubmitting}
             onPress={form.submitForm}
           />
+          <AppText variant="secondary" color="textMuted" isCentered>
+            {t('restore.effect')}
+          </AppText>
           <RestoreHelp />
         </ScrollView>
       </KeyboardAvoidingView>

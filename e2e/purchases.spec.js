@@ -85,6 +85,19 @@ test('a pending purchase completes without the socket', async ({ phone, page, ac
   await expect(getBalance(page)).toContainText('30 min 0 s');
 });
 
+test('an approved Ask to Buy request is credited in the open app', async ({ phone, page }) => {
+  await phone.launchApp({ balanceSec: 0, devPanel: 'visible' });
+  await getButton(page, 'Agree').click();
+  await getButton(page, 'Buy time').click();
+  await buyPack(page, 30, 'Ask to Buy');
+  await expect(getNotice(page, 'Waiting for approval')).toBeVisible();
+
+  await getButton(page, 'Developer panel').click();
+  await getButton(page, 'Approve').click();
+
+  await expect(getBalance(page)).toContainText('30 min 0 s');
+});
+
 test('a balance change arrives over the socket', async ({ phone, page, account }) => {
   await openBuyTime(phone);
   await expect(getPackButton(page, 30)).toBeVisible();

@@ -12,10 +12,14 @@ export async function openBuyTime(phone, homeOptions) {
 }
 
 /** @param {'Test card 4242'|'Test card 0002'|'Slow test card'|'Ask to Buy'} [paymentMethod] */
-export async function buyPack(page, minutes, paymentMethod = 'Test card 4242') {
-  await getPackButton(page, minutes).click();
+export async function confirmPayment(page, paymentMethod = 'Test card 4242') {
   await page.getByRole('radio', { name: paymentMethod }).click();
   await getButton(page, 'Pay').click();
+}
+
+export async function buyPack(page, minutes, paymentMethod) {
+  await getPackButton(page, minutes).click();
+  await confirmPayment(page, paymentMethod);
 }
 
 /** Opens one of the screens that Settings lists, starting from Home. */

@@ -33,9 +33,7 @@ export function usePackCatalog() {
 
 /** The cached purchases, refreshed from the server when it can be reached. */
 export function usePurchaseHistory() {
-  const { isLoading, isSuccess, isFetching, refetch } = useQuery(
-    useServices().purchases.historyQuery,
-  );
+  const { isLoading, isSuccess, refetch } = useQuery(useServices().purchases.historyQuery);
   const isOnline = useIsOnline();
   const purchases = usePurchaseStore((state) => state.purchases);
 
@@ -43,7 +41,6 @@ export function usePurchaseHistory() {
     purchases,
     isLoading,
     isStale: !isOnline || (!isLoading && !isSuccess),
-    isRefreshing: isFetching,
     refreshHistory: () => refetch(),
   };
 }

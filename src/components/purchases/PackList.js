@@ -47,5 +47,5 @@ export function PackList({ packs, isDisabled }) {
 
 const styles = StyleSheet.create({
   list: { gap: 12 },
-  footnotes: { gap: 4, paddingHorizontal: 16, paddingTop: 4 },
+  footnotes: { paddingHorizontal: 16, paddingTop: 4 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
 import { SkeletonRows } from './SkeletonRows';
+import { UnreachablePlaceholder } from './UnreachablePlaceholder';
 
 /**
  * Shown in place of an empty list: loading, unreachable, or nothing bought yet.
@@ -16,20 +17,11 @@ export function PurchaseHistoryPlaceholder({ history }) {
   if (history.isLoading) return <SkeletonRows />;
   if (history.isStale) {
     return (
-      <EmptyPlaceholder
-        icon="cloud-off"
-        tone="warning"
+      <UnreachablePlaceholder
         title={t('history.errorTitle')}
         message={t('history.errorBody')}
-      >
-        <Button
-          label={t('app:common.tryAgain')}
-          variant="secondary"
-          size="small"
-          isBusy={history.isRefreshing}
-          onPress={history.refreshHistory}
-        />
-      </EmptyPlaceholder>
+        onRetry={history.refreshHistory}
+      />
     );
   }
   return (

@@ -14,16 +14,13 @@ const APPEARANCE_BY_STATE = {
   credited: { icon: 'check', tone: 'accent', color: 'primary' },
   failed: { icon: 'x', tone: 'danger', color: 'danger' },
 };
-const DATE_FORMAT = {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-};
 
-/** @param {{purchase: import('../../storage/purchaseRepository').Purchase}} props */
-export function PurchaseRow({ purchase }) {
+/**
+ * @param {object} props
+ * @param {import('../../storage/purchaseRepository').Purchase} props.purchase
+ * @param {Intl.DateTimeFormat} props.dateFormat Shared by all rows; it is slow to create on Hermes.
+ */
+export function PurchaseRow({ purchase, dateFormat }) {
   const { t } = useTranslation('purchases');
   const { formatLocale } = useServices();
   const { state, amountMinor, currency, createdAt } = purchase;
@@ -48,7 +45,7 @@ export function PurchaseRow({ purchase }) {
         </View>
         <View style={styles.line}>
           <AppText variant="caption" color="textMuted">
-            {new Intl.DateTimeFormat(formatLocale, DATE_FORMAT).format(new Date(createdAt))}
+            {dateFormat.format(new Date(createdAt))}
           </AppText>
           <AppText variant="caption" color={color}>
             {t(`history.states.${state}`)}

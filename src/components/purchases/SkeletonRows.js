@@ -18,7 +18,7 @@ export function SkeletonRows() {
             <SkeletonBar width={titleWidth} height={22} />
             <SkeletonBar width="80%" height={12} />
           </View>
-          <SkeletonBar width={92} height={MIN_TOUCH_SIZE} />
+          <SkeletonBar width={88} height={MIN_TOUCH_SIZE} />
         </Card>
       ))}
     </View>
@@ -27,6 +27,6 @@ export function SkeletonRows() {
 
 const styles = StyleSheet.create({
   list: { gap: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', padding: 20, paddingRight: 16 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 20, paddingHorizontal: 16 },
   text: { flex: 1, gap: 10 },
 });

@@ -14,6 +14,8 @@ export function createCheckout({ billing, store, toastStore, syncPurchases, refr
   return async function buyPack(packId) {
     if (store.getState().checkout) return;
     store.setState({ checkout: { packId, stage: 'paying' }, failureCode: null });
+    // An earlier checkout's toast would be read as this one's result.
+    toastStore.getState().dismissToast();
     try {
       await requestPayment(packId);
     } catch (error) {

@@ -62,6 +62,14 @@ test('clears a failure when the next checkout starts', async () => {
   expect(selectFailureStatus(app.getPurchaseState())).toBeNull();
 });
 
+test("dismisses an earlier checkout's toast", async () => {
+  await app.buyPack('paid');
+
+  await app.buyPack('declined');
+
+  expect(app.getToast()).toBeNull();
+});
+
 test.each([
   ['paid', null],
   ['pending', 'pending'],
