@@ -21,8 +21,10 @@ export function ConsentScreen({ navigation }) {
   // Read once, so that the buttons do not change during the exit animation.
   const [hadConsent] = useState(consentAt !== null);
 
-  function closeScreen(changes) {
-    updateSettings({ ...changes, hasSeenConsent: true });
+  async function closeScreen(changes) {
+    await updateSettings({ ...changes, hasSeenConsent: true });
+    // A second tap during the write must not close another screen.
+    if (!navigation.isFocused()) return;
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.replace('Home');
   }

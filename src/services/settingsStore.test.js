@@ -31,7 +31,7 @@ it('keeps a change across a relaunch', async () => {
 
 it('shows an error when a change cannot be stored', async () => {
   const { database, settingsStore, toastStore } = await createServices(createTestAdapters());
-  jest.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('disk is full'));
+  jest.spyOn(database, 'runStatement').mockRejectedValueOnce(new Error('disk is full'));
 
   await settingsStore.getState().updateSettings({ consentAt: null });
 

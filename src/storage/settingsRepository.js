@@ -8,14 +8,12 @@ export function createSettingsRepository(database) {
     },
 
     writeSettings(changes) {
-      return database.runTransaction(async (connection) => {
-        for (const [name, value] of Object.entries(changes)) {
-          await connection.runAsync('REPLACE INTO settings (name, value_json) VALUES (?, ?)', [
-            name,
-            JSON.stringify(value),
-          ]);
-        }
-      });
+      const rows = Object.entries(changes).map(([name, value]) => [name, JSON.stringify(value)]);
+      const placeholders = rows.map(() => '(?, ?)').join(', ');
+      return database.runStatement(
+        `REPLACE INTO settings (name, value_json) VALUES ${placeholders}`,
+        rows.flat(),
+      );
     },
   };
 }

@@ -27,10 +27,7 @@ export function assessRecording(state) {
   const { durationMs, speechDurationMs, isFinishRequested, route, balanceSec } = state;
   const hasSpeech = speechDurationMs > 0;
 
-  if (isFinishRequested && durationMs < MIN_RECORDING_MS) {
-    return { speechMs: 0, outcome: 'nothingHeard' };
-  }
-  if (!hasSpeech && state.isQuiet) {
+  if (durationMs < MIN_RECORDING_MS || (!hasSpeech && state.isQuiet)) {
     const isOver = isFinishRequested || durationMs >= NO_SPEECH_TIMEOUT_MS;
     return isOver ? { speechMs: 0, outcome: 'nothingHeard' } : { speechMs: 0 };
   }

@@ -14,6 +14,8 @@ export function PaneIntroduction({ kind, isCondensed }) {
   const t = usePaneTranslation();
   const isCompact = useIsCompactPane();
   const hasLargeTitle = !isCondensed && !isCompact;
+  // A script without spaces marks where the large title wraps; the small title fits one line.
+  const title = t(`${kind}.title`);
 
   return (
     <View testID={kind} style={[styles.container, hasLargeTitle && styles.spacious]}>
@@ -23,7 +25,7 @@ export function PaneIntroduction({ kind, isCondensed }) {
         color={kind === 'invitation' && isCondensed ? 'accent' : 'text'}
         isCentered
       >
-        {t(`${kind}.title`)}
+        {hasLargeTitle ? title : title.replace('\n', '')}
       </AppText>
       <AppText variant={isCompact ? 'caption' : 'body'} color="textMuted" isCentered>
         {t(`${kind}.body`)}

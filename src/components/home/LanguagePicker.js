@@ -5,7 +5,7 @@ import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLanguageOptions } from '../../hooks/useLanguageOptions';
-import { MAX_CONTENT_WIDTH, radii, SCREEN_MARGIN } from '../../theme/layout';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radii, SCREEN_MARGIN } from '../../theme/layout';
 import { useColors } from '../../theme/PaletteContext';
 import { LANGUAGES } from '../../utils/languages';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
@@ -13,6 +13,9 @@ import { IconButton } from '../common/IconButton';
 import { SearchField } from '../common/SearchField';
 import { LanguageField } from './LanguageField';
 import { LanguageOption } from './LanguageOption';
+
+// With the dropdown's own 20 pt, this aligns the list with the top of the language card.
+const LIST_MARGIN = 52;
 
 /**
  * A language field and its searchable list.
@@ -37,8 +40,8 @@ export function LanguagePicker({ label, value, onChange, isPartner = false, ref 
 
   const listFrame = {
     width: Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN,
-    marginTop: insets.top,
-    marginBottom: insets.bottom + SCREEN_MARGIN,
+    marginTop: insets.top + LIST_MARGIN,
+    marginBottom: insets.bottom + MIN_TOUCH_SIZE,
     backgroundColor: colors.surface,
   };
   const searchBar = (

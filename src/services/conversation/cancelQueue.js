@@ -13,12 +13,21 @@ export function createCancelQueue({ api, database, accountStore, networkStore, t
   const protectedIds = new Set();
   const retryTimer = createBackoffTimer(flushCancels, RETRY_DELAYS);
 
+  async function sendCancel(turnId) {
+    try {
+      accountStore.getState().applyBalance(await api.cancelTurn(turnId));
+    } catch (error) {
+      // A restore has moved the turn to another install, so no retry can succeed.
+      if (error.code !== 'not_found') throw error;
+    }
+  }
+
   async function flushCancels() {
     if (!networkStore.getState().isOnline) return;
     try {
       const turnIds = await attemptRepository.listAttemptIds();
       for (const turnId of turnIds.filter((id) => !protectedIds.has(id))) {
-        accountStore.getState().applyBalance(await api.cancelTurn(turnId));
+        await sendCancel(turnId);
         await attemptRepository.deleteAttempt(turnId);
       }
       retryTimer.reset();

@@ -1,3 +1,4 @@
+import { createErrorResponse } from '../../../test/createTestServer';
 import { createTestServices } from '../../../test/createTestServices';
 import { holdNextCall } from '../../../test/holdNextCall';
 import { advanceTime, startTestConversation } from '../../../test/startTestConversation';
@@ -54,6 +55,17 @@ it('repeats a failed cancel until the server accepts it', async () => {
   await advanceTime(60_000);
 
   expect(listCancelledIds()).toHaveLength(2);
+});
+
+it('stops cancelling a turn that the account no longer owns', async () => {
+  const { routes, speakSentence, listCancelledIds } = await startTestConversation();
+  routes['POST /turn'].mockRejectedValueOnce(new Error('connection reset'));
+  routes['POST /turns/{id}/cancel'].mockResolvedValueOnce(createErrorResponse(404, 'not_found'));
+  await speakSentence();
+
+  await advanceTime(60_000);
+
+  expect(listCancelledIds()).toHaveLength(1);
 });
 
 it('does not cancel an upload in progress when the app returns to the foreground', async () => {

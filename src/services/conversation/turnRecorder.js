@@ -1,7 +1,5 @@
 import { assessRecording } from '../../utils/recordingRules';
-import { createSpeechEndDetector } from '../../utils/speechEndDetector';
-
-const METERING_INTERVAL_MS = 50;
+import { createSpeechEndDetector, METERING_INTERVAL_MS } from '../../utils/speechEndDetector';
 
 /**
  * @typedef {object} RecordingResult
