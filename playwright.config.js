@@ -16,7 +16,7 @@ const serveCommand = `npx sirv "${exportDirectory}" --dev --quiet --host ${webUr
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.js',
+  testMatch: '*.{spec,tour}.js',
   outputDir: resultsDirectory,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
