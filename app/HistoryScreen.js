@@ -6,13 +6,15 @@ import { Screen } from '../src/components/common/Screen';
 import { ScreenHeader } from '../src/components/common/ScreenHeader';
 import { SearchField } from '../src/components/common/SearchField';
 import { HistoryList } from '../src/components/history/HistoryList';
-import { useSavedConversationCount } from '../src/hooks/useHistory';
+import { useHistoryPages, useSavedConversationCount } from '../src/hooks/useHistory';
 import { SCREEN_MARGIN } from '../src/theme/layout';
 
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation('history');
   const [searchText, setSearchText] = useState('');
   const isSearchable = useSavedConversationCount() > 0;
+  const query = useHistoryPages(isSearchable ? searchText : '');
+  const loadedSearchText = query.data?.pages[0].searchText ?? '';
 
   return (
     <Screen>
@@ -26,8 +28,11 @@ export function HistoryScreen({ navigation }) {
         />
       )}
       <KeyboardAvoidingView behavior="padding" style={styles.list}>
+        {/* The key returns each new result to the top, with no row swiped. */}
         <HistoryList
-          searchText={isSearchable ? searchText : ''}
+          key={loadedSearchText}
+          query={query}
+          searchText={loadedSearchText}
           onOpen={(conversationId) => navigation.navigate('ConversationDetail', { conversationId })}
         />
       </KeyboardAvoidingView>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createDateFormatters } from '../utils/conversationDates';
+import { getLanguagePair } from '../utils/speakers';
 import { useServices } from './useServices';
 
 /** Formats saved conversations in the owner's language. */
@@ -21,8 +22,8 @@ export function useHistoryFormatters() {
     }
 
     // A transcript may be sent to the partner, so it names languages in place of "You" and "They".
-    function formatTranscriptTurn(turn, { langA, langB }) {
-      const [sourceLang, targetLang] = turn.speaker === 'A' ? [langA, langB] : [langB, langA];
+    function formatTranscriptTurn(turn, conversation) {
+      const { sourceLang, targetLang } = getLanguagePair(conversation, turn.speaker);
       const formatLine = (code, text) =>
         t(turn.isCutOff ? 'transcript.cutOffLine' : 'transcript.line', {
           language: t(`app:languages.${code}`),

@@ -81,7 +81,9 @@ export function buildPreview(conversation, searchText) {
 
   const { text, language } =
     countMatchedTerms(partner) > countMatchedTerms(owner) ? partner : owner;
-  const [context, ...remainingSegments] = splitAtMatches(text, searchTerms);
+  // The whole phrase is a term too, so that its highlight covers the spaces.
+  const highlightTerms = [...searchTerms, searchTerms.join(' ')];
+  const [context, ...remainingSegments] = splitAtMatches(text, highlightTerms);
   const segments = [{ ...context, text: trimLeadingContext(context.text) }, ...remainingSegments];
   return { language, segments: segments.filter((segment) => segment.text !== '') };
 }

@@ -32,6 +32,7 @@ test("prefers the owner's language when both match", () => {
 
 test.each([
   ['every word', 'Tea or coffee? Tea.', 'tea coffee', '[Tea] or [coffee]? [Tea].'],
+  ['a phrase with its spaces', 'In ten minutes', 'ten min', 'In [ten min]utes'],
   ['a match after a letter that expands', 'Große Straße hier', 'strasse', 'Große [Straße] hier'],
   ['a decomposed accent', 'Un cafe\u0301 noir', 'cafe', 'Un [cafe\u0301] noir'],
   ['Arabic with its vowel marks', 'شُكْرًا لك', 'شكرا', '[شُكْرًا] لك'],

@@ -1,15 +1,16 @@
+import { getTextForReader, OWNER, PARTNER } from './speakers';
+
 /** @typedef {{text: string, language: string}} TurnText */
 
 /**
- * Sorts a turn's original and translation by reader.
+ * Pairs each reader's text of a turn with its language.
  * @param {{speaker: 'A'|'B', sourceText: string, translatedText: string}} turn
  * @param {{langA: string, langB: string}} conversation
  * @returns {{owner: TurnText, partner: TurnText}}
  */
-export function getTurnTexts({ speaker, sourceText, translatedText }, { langA, langB }) {
-  const isOwnerSpeaking = speaker === 'A';
+export function getTurnTexts(turn, { langA, langB }) {
   return {
-    owner: { text: isOwnerSpeaking ? sourceText : translatedText, language: langA },
-    partner: { text: isOwnerSpeaking ? translatedText : sourceText, language: langB },
+    owner: { text: getTextForReader(turn, OWNER), language: langA },
+    partner: { text: getTextForReader(turn, PARTNER), language: langB },
   };
 }

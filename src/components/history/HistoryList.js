@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { useHistoryPages } from '../../hooks/useHistory';
 import { useHistoryFormatters } from '../../hooks/useHistoryFormatters';
 import { useServices } from '../../hooks/useServices';
 import { radii, SCREEN_MARGIN } from '../../theme/layout';
@@ -15,21 +14,23 @@ import { QueryPlaceholder } from './QueryPlaceholder';
 import { RetentionNote } from './RetentionNote';
 import { SwipeToDeleteRow } from './SwipeToDeleteRow';
 
+// Each section's header and footer count as cells, so the default of 10 does not fill a screen.
+const INITIAL_CELL_COUNT = 24;
+
 /**
- * The saved conversations that match `searchText`, grouped by day and loaded by page.
+ * Saved conversations, grouped by day and loaded by page.
  * @param {object} props
- * @param {string} props.searchText
+ * @param {import('@tanstack/react-query').UseInfiniteQueryResult} props.query
+ * @param {string} props.searchText The search that the query's pages answer.
  * @param {(conversationId: string) => void} props.onOpen
  */
-export function HistoryList({ searchText, onOpen }) {
+export function HistoryList({ query, searchText, onOpen }) {
   const { history } = useServices();
   const formatters = useHistoryFormatters();
-  const query = useHistoryPages(searchText);
   const [swipedId, setSwipedId] = useState(null);
   const [pendingDeletionId, setPendingDeletionId] = useState(null);
 
   const pages = query.data?.pages ?? [];
-  const loadedSearchText = pages[0]?.searchText ?? '';
   const sections = groupByDay(pages.flatMap((page) => page.conversations));
 
   function renderDayHeading({ section }) {
@@ -47,7 +48,7 @@ export function HistoryList({ searchText, onOpen }) {
         isSwiped={id === swipedId}
         onSwipeOpen={() => setSwipedId(id)}
         onSwipeClose={() => setSwipedId((currentId) => (currentId === id ? null : currentId))}
-        onPress={() => (swipedId === null ? onOpen(id) : setSwipedId(null))}
+        onPress={() => openConversation(id)}
         onDelete={() => deleteConversation(id)}
         onRequestDelete={() => setPendingDeletionId(id)}
         style={[
@@ -57,11 +58,16 @@ export function HistoryList({ searchText, onOpen }) {
       >
         <HistoryRowContent
           conversation={conversation}
-          searchText={loadedSearchText}
+          searchText={searchText}
           formatters={formatters}
         />
       </SwipeToDeleteRow>
     );
+  }
+
+  function openConversation(id) {
+    setSwipedId(null);
+    onOpen(id);
   }
 
   function deleteConversation(id) {
@@ -77,20 +83,18 @@ export function HistoryList({ searchText, onOpen }) {
   return (
     <>
       <SectionList
-        key={loadedSearchText}
         sections={sections}
         renderItem={renderRow}
         renderSectionHeader={renderDayHeading}
         ItemSeparatorComponent={Divider}
         ListFooterComponent={
           <QueryPlaceholder query={query}>
-            {sections.length === 0 && <EmptyHistory isSearching={loadedSearchText !== ''} />}
-            {sections.length > 0 && !query.hasNextPage && loadedSearchText === '' && (
-              <RetentionNote />
-            )}
+            {sections.length === 0 && <EmptyHistory isSearching={searchText !== ''} />}
+            {sections.length > 0 && !query.hasNextPage && searchText === '' && <RetentionNote />}
           </QueryPlaceholder>
         }
         ListFooterComponentStyle={styles.footer}
+        initialNumToRender={INITIAL_CELL_COUNT}
         stickySectionHeadersEnabled={false}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

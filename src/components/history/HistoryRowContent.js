@@ -6,9 +6,6 @@ import { useColors } from '../../theme/PaletteContext';
 import { buildPreview } from '../../utils/conversationPreview';
 import { AppText } from '../common/AppText';
 
-// From this text scale on, the time and the turn count move below the preview.
-const STACKED_FONT_SCALE = 1.4;
-
 /**
  * @param {object} props
  * @param {import('../../storage/conversationRepository').ConversationSummary} props.conversation
@@ -22,30 +19,34 @@ export const HistoryRowContent = memo(function HistoryRowContent({
 }) {
   const { t } = useTranslation('history');
   const colors = useColors();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const previewLineCount = Math.round((searchText === '' ? 1 : 3) * Math.max(1, fontScale));
   const preview = buildPreview(conversation, searchText);
   const matchStyle = { backgroundColor: colors.accent, color: colors.onAccent };
 
   return (
-    <View style={[styles.row, isStacked && styles.stackedRow]}>
-      <View style={[styles.texts, !isStacked && styles.fill]}>
-        <AppText variant="headline">{formatters.formatLanguagePair(conversation)}</AppText>
+    <View style={styles.row}>
+      <View style={styles.line}>
+        <AppText variant="headline" style={styles.fill}>
+          {formatters.formatLanguagePair(conversation)}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {formatters.formatTime(conversation.startedAt)}
+        </AppText>
+      </View>
+      <View style={styles.line}>
         <AppText
           variant="secondary"
           color="textMuted"
           language={preview.language}
-          numberOfLines={searchText !== '' || isStacked ? 2 : 1}
+          numberOfLines={previewLineCount}
+          style={styles.fill}
         >
           {preview.segments.map(({ text, isMatch }, index) => (
             <Text key={index} style={isMatch && matchStyle}>
               {text}
             </Text>
           ))}
-        </AppText>
-      </View>
-      <View style={isStacked ? styles.stackedDetails : styles.details}>
-        <AppText variant="caption" color="textMuted">
-          {formatters.formatTime(conversation.startedAt)}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {t('turnCount', { count: conversation.turnCount })}
@@ -56,10 +57,7 @@ export const HistoryRowContent = memo(function HistoryRowContent({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 14 },
-  stackedRow: { flexDirection: 'column', gap: 4 },
-  texts: { gap: 2 },
+  row: { gap: 2, paddingHorizontal: 16, paddingVertical: 14 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
   fill: { flex: 1 },
-  details: { alignItems: 'flex-end', gap: 6, paddingTop: 3 },
-  stackedDetails: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
 });

@@ -5,6 +5,7 @@ import { radii } from '../../theme/layout';
 import { PaletteContext, useColors } from '../../theme/PaletteContext';
 import { partnerPalette } from '../../theme/palettes';
 import { formatCharge } from '../../utils/durations';
+import { OWNER } from '../../utils/speakers';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -22,7 +23,7 @@ import { IconButton } from '../common/IconButton';
 export function SavedTurnBubble({ turn, texts, isPlaying, onPlay, onStop, onCopy }) {
   const { t } = useTranslation('history');
   const ownerPalette = useColors();
-  const isOwner = turn.speaker === 'A';
+  const isOwner = turn.speaker === OWNER;
   const palette = isOwner ? ownerPalette : partnerPalette;
   const backgroundColor = isOwner ? palette.surface : palette.background;
   const charge = formatCharge(turn.chargedSec);

@@ -34,7 +34,7 @@ export function SwipeToDeleteRow({
   const colors = useColors();
   const swipeableRef = useRef(null);
   // The row moves with the pointer, so the release that ends a drag can also count as a press.
-  const hasDraggedRef = useRef(false);
+  const isDisplacedRef = useRef(false);
 
   useEffect(() => {
     if (!isSwiped) return undefined;
@@ -42,13 +42,12 @@ export function SwipeToDeleteRow({
     return () => swipeable.close();
   }, [isSwiped]);
 
-  function setHasDragged(hasDragged) {
-    hasDraggedRef.current = hasDragged;
+  function setIsDisplaced(isDisplaced) {
+    isDisplacedRef.current = isDisplaced;
   }
 
   function handlePress() {
-    if (!hasDraggedRef.current) onPress();
-    setHasDragged(false);
+    if (!isDisplacedRef.current) onPress();
   }
 
   function renderDeleteButton() {
@@ -75,8 +74,8 @@ export function SwipeToDeleteRow({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => setHasDragged(true)}
-      onSwipeableCloseStartDrag={() => setHasDragged(true)}
+      onSwipeableOpenStartDrag={() => setIsDisplaced(true)}
+      onSwipeableClose={() => setIsDisplaced(false)}
       onSwipeableWillOpen={onSwipeOpen}
       onSwipeableWillClose={onSwipeClose}
       containerStyle={style}
@@ -86,7 +85,6 @@ export function SwipeToDeleteRow({
         testID="history-row"
         accessibilityActions={[{ name: 'delete', label: t('delete') }]}
         onAccessibilityAction={onRequestDelete}
-        onPressIn={() => setHasDragged(false)}
         onPress={handlePress}
         style={({ pressed }) => ({
           backgroundColor: pressed ? colors.surfaceVariant : colors.surface,

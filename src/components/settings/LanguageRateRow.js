@@ -16,17 +16,19 @@ export function LanguageRateRow({ language, rateLabel }) {
 
   return (
     <View accessible testID="language-row" style={styles.row}>
-      <View style={styles.names}>
-        <AppText variant="headline">{language.name}</AppText>
-        <AppText variant="caption" color="textMuted" language={language.code}>
-          {language.nativeName}
-        </AppText>
-      </View>
-      {!language.ttsAvailable && (
-        <View style={[styles.badge, { backgroundColor: colors.surfaceVariant }]}>
-          <AppText variant="caption">{t('common.textOnly')}</AppText>
+      <View style={styles.description}>
+        <View style={styles.names}>
+          <AppText variant="headline">{language.name}</AppText>
+          <AppText variant="caption" color="textMuted" language={language.code}>
+            {language.nativeName}
+          </AppText>
         </View>
-      )}
+        {!language.ttsAvailable && (
+          <View style={[styles.badge, { backgroundColor: colors.surfaceVariant }]}>
+            <AppText variant="caption">{t('common.textOnly')}</AppText>
+          </View>
+        )}
+      </View>
       <AppText color="textMuted" style={styles.rate}>
         {rateLabel}
       </AppText>
@@ -37,12 +39,12 @@ export function LanguageRateRow({ language, rateLabel }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 12,
     paddingHorizontal: 16,
     paddingVertical: 10,
   },
+  description: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   names: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   badge: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: radii.capsule },
   rate: { fontVariant: ['tabular-nums'] },
