@@ -5,6 +5,7 @@ import (
 	"flag"
 	"fmt"
 	"io"
+	"strconv"
 
 	"gorm.io/gorm"
 
@@ -16,12 +17,16 @@ func grantCredit(ctx context.Context, call invocation) error {
 	flags := flag.NewFlagSet("grant-credit", flag.ContinueOnError)
 	flags.SetOutput(io.Discard)
 	supportID := flags.String("support-id", "", "")
-	amountSec := flags.Int("seconds", 0, "")
+	seconds := flags.String("seconds", "", "") // flags.Int would read 060 as octal.
 	if err := flags.Parse(call.arguments); err != nil {
 		return fmt.Errorf("%w\n\n%s", err, usage)
 	}
 	if flags.NArg() > 0 {
 		return fmt.Errorf("unexpected argument %q; quote a --support-id that contains a space", flags.Arg(0))
+	}
+	amountSec, err := strconv.Atoi(*seconds)
+	if err != nil {
+		return fmt.Errorf("--seconds must be an integer, got %q", *seconds)
 	}
 
 	return runWithDatabase(call, func(db *gorm.DB) error {
@@ -29,11 +34,11 @@ func grantCredit(ctx context.Context, call invocation) error {
 		if err != nil {
 			return err
 		}
-		balance, err := ledger.GrantCredit(ctx, db, recipient.ID, *amountSec)
+		balance, err := ledger.GrantCredit(ctx, db, recipient.ID, amountSec)
 		if err != nil {
 			return err
 		}
-		fmt.Fprintf(call.output, "Credited %d s to %s. The balance is %d s.\n", *amountSec, recipient.SupportID, balance.Sec)
+		fmt.Fprintf(call.output, "Credited %d s to %s. The balance is %d s.\n", amountSec, recipient.SupportID, balance.Sec)
 		return nil
 	})
 }

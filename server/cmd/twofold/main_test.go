@@ -55,6 +55,17 @@ func TestGrantCreditAcceptsASupportIDInLowerCaseWithASpace(t *testing.T) {
 	assert.Equal(t, 660, accounttest.GetBalanceSec(t, db, recipient.ID))
 }
 
+func TestGrantCreditReadsSecondsWithALeadingZeroAsDecimal(t *testing.T) {
+	databaseURL := databasetest.CreateURL(t)
+	db := databasetest.OpenURL(t, databaseURL)
+	recipient := accounttest.Create(t, db, 0)
+
+	_, err := runOnDatabase(t, databaseURL, "grant-credit", "--support-id", recipient.SupportID, "--seconds", "060")
+
+	require.NoError(t, err)
+	assert.Equal(t, 60, accounttest.GetBalanceSec(t, db, recipient.ID))
+}
+
 func TestGrantCreditRefusesBadInput(t *testing.T) {
 	databaseURL := databasetest.CreateURL(t)
 	db := databasetest.OpenURL(t, databaseURL)
@@ -62,6 +73,7 @@ func TestGrantCreditRefusesBadInput(t *testing.T) {
 	for name, testCase := range map[string]struct{ supportID, seconds, expectedMessage string }{
 		"malformed support ID": {"4H8R", "600", "support ID must have 8"},
 		"unknown support ID":   {"0000-0000", "600", "no account has support ID"},
+		"seconds with a unit":  {recipient.SupportID, "10m", "seconds must be"},
 		"negative seconds":     {recipient.SupportID, "-5", "seconds must be"},
 		"excessive seconds":    {recipient.SupportID, "99999999999", "seconds must be"},
 	} {
