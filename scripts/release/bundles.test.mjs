@@ -7,19 +7,26 @@ import { createTemporaryDirectory, RELEASE_API_URL, runExpo } from './commands.m
 const MAX_BUNDLE_BYTES = 5_500_000;
 const DEV_SOURCE_PATTERN = /^\/(dev|e2e|test)\/|\.test\.js$|\/(expo-dev-[a-z]+|react-native-web)\//;
 
-const outputDirectory = createTemporaryDirectory();
-const readOutput = (file) => readFileSync(path.join(outputDirectory, file));
+function exportApp(flags) {
+  const outputDirectory = createTemporaryDirectory();
+  runExpo(['export', '--output-dir', outputDirectory, ...flags]);
+  const readFile = (file) => readFileSync(path.join(outputDirectory, file));
+  const { fileMetadata } = JSON.parse(readFile('metadata.json'));
+  return {
+    listAssets: () => Object.values(JSON.parse(readFile('assetmap.json'))),
+    readBundle: (platform) => readFile(fileMetadata[platform].bundle),
+    readSourceMap: (platform) => JSON.parse(readFile(`${fileMetadata[platform].bundle}.map`)),
+  };
+}
 
-runExpo(['export', '--source-maps', '--dump-assetmap', '--output-dir', outputDirectory]);
-const { fileMetadata } = JSON.parse(readOutput('metadata.json'));
-const assets = Object.values(JSON.parse(readOutput('assetmap.json')));
+const defaultExport = exportApp(['--dump-assetmap']);
+// A separate export, because source maps take debug information out of the bundle and shrink it.
+const sourceMapExport = exportApp(['--source-maps']);
 
 for (const platform of ['ios', 'android']) {
   describe(`the ${platform} export`, () => {
-    const bundle = readOutput(fileMetadata[platform].bundle);
-    const { sources, sourcesContent } = JSON.parse(
-      readOutput(`${fileMetadata[platform].bundle}.map`),
-    );
+    const bundle = defaultExport.readBundle(platform);
+    const { sources, sourcesContent } = sourceMapExport.readSourceMap(platform);
 
     test('contains the app and no development code', () => {
       assert.ok(sources.includes('/app/App.js'));
@@ -42,7 +49,8 @@ for (const platform of ['ios', 'android']) {
       const appSource = sourcesContent
         .filter((_, index) => /^\/(app|src)\//.test(sources[index]))
         .join('\n');
-      const fontNames = assets
+      const fontNames = defaultExport
+        .listAssets()
         .filter(({ type }) => ['otf', 'ttf'].includes(type))
         .map(({ name }) => name);
 
