@@ -30,8 +30,8 @@ func Start(t testing.TB) Namespace {
 	t.Cleanup(func() {
 		ctx := context.Background()
 		keys := client.Scan(ctx, 0, "*"+namespace.KeyPrefix+"*", 0).Iterator()
-		for keys.Next(ctx) {
-			require.NoError(t, client.Del(ctx, keys.Val()).Err())
+		for key := range keys.Vals(ctx) {
+			require.NoError(t, client.Del(ctx, key).Err())
 		}
 		require.NoError(t, keys.Err())
 	})
