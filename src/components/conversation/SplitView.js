@@ -41,8 +41,7 @@ export function SplitView() {
 }
 
 const styles = StyleSheet.create({
-  // A right-to-left layout direction would swap the alignment of Arabic and Hebrew text.
-  split: { flex: 1, direction: 'ltr' },
+  split: { flex: 1 },
   // Static, because Pressable measures its area without animated transforms.
   rotated: { flex: 1, transform: [{ rotate: '180deg' }] },
 });
