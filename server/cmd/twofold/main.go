@@ -3,7 +3,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"io"
 	"os"
@@ -43,7 +42,7 @@ func main() {
 
 func runCommand(ctx context.Context, arguments []string, environment map[string]string, output io.Writer) error {
 	if len(arguments) == 0 {
-		return errors.New("a command is required\n\n" + usage)
+		return fmt.Errorf("a command is required\n\n%s", usage)
 	}
 	commandName := arguments[0]
 	call := invocation{arguments: arguments[1:], environment: environment, output: output}
