@@ -11,6 +11,9 @@ import { buildConversation, buildTurn } from '../test/buildHistory';
 import { createTestServices } from '../test/createTestServices';
 import { HistoryScreen } from './HistoryScreen';
 
+// Jest resolves the swipeable's CommonJS build, whose gestures are not compiled as worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
+
 // The first render compiles React Native's lazily imported components.
 jest.setTimeout(60_000);
 

@@ -72,6 +72,17 @@ test('keeps the text of other conversations in the file', async () => {
   expect(/passport/i.test(readFileText())).toBe(true);
 });
 
+test('empties the write-ahead log during erasure', async () => {
+  await saveConversation({ id: 'deleted' });
+
+  await repository.deleteConversation('deleted');
+  await repository.eraseDeletedText();
+
+  // The one remaining page records that the erasure is complete.
+  const { log: logPageCount } = await connection.getFirstAsync('PRAGMA wal_checkpoint');
+  expect(logPageCount).toBe(1);
+});
+
 describe('copies of rows that page rebalancing leaves', () => {
   let deletedIds;
 

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   bubble: { maxWidth: '90%', marginBottom: 10, borderWidth: 2, borderRadius: radii.card },
   ownerBubble: { alignSelf: 'flex-end', borderBottomRightRadius: radii.tail },
   partnerBubble: { alignSelf: 'flex-start', borderBottomLeftRadius: radii.tail },
-  texts: { direction: 'ltr', gap: 4, paddingHorizontal: 14, paddingTop: 12 },
+  texts: { gap: 4, paddingHorizontal: 14, paddingTop: 12 },
   cutOffNote: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   footer: { flexDirection: 'row', alignItems: 'center', marginTop: -4, paddingLeft: 14 },
   caption: { flexGrow: 1, flexShrink: 1, marginRight: 8 },
