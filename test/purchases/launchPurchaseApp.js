@@ -4,6 +4,8 @@ import { createTestServices } from '../createTestServices';
 import { answerPaymentSheet } from './answerPaymentSheet';
 import { createPurchaseServer, PACK } from './createPurchaseServer';
 
+export const MAX_POLL_DELAY_MS = 30_000;
+
 // Node's Response and sql.js need the real microtask and immediate queues.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.clearAllTimers());

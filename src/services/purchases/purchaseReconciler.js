@@ -24,7 +24,7 @@ export function createPurchaseReconciler({ adapters, api, accountStore, store, t
   const skippedTransactionIds = new Set();
   const unansweredTransactionIds = new Set();
 
-  /** @returns {Promise<import('./purchaseStore').Purchase['state']|'refused'>} */
+  /** @returns {Promise<import('./purchaseStore').Purchase['state']>} */
   async function submitTransaction({ transactionId, packId, receipt }) {
     try {
       const { balanceSec, balanceVersion, ...purchase } = await api.createPurchase({
@@ -34,14 +34,13 @@ export function createPurchaseReconciler({ adapters, api, accountStore, store, t
       });
       applyBalance({ balanceSec, balanceVersion });
       if (!findPurchase(purchase.id)) await removeApprovalRequest(packId);
-      if (purchase.state === 'failed') skippedTransactionIds.add(transactionId);
       await recordPurchase(purchase);
       return purchase.state;
     } catch (error) {
       if (!REFUSAL_CODES.includes(error.code)) throw error;
-      skippedTransactionIds.add(transactionId);
       await recordRefusal(transactionId, error.code);
-      return 'refused';
+      // receipt_already_used means credited too, but to another install, as after a restore.
+      return error.code === 'receipt_already_used' ? 'credited' : 'failed';
     }
   }
 
@@ -49,6 +48,7 @@ export function createPurchaseReconciler({ adapters, api, accountStore, store, t
     unansweredTransactionIds.add(transaction.transactionId);
     const state = await submitTransaction(transaction);
     unansweredTransactionIds.delete(transaction.transactionId);
+    if (state === 'failed') skippedTransactionIds.add(transaction.transactionId);
     // Until it is finished, the store's record is what survives a kill or a lost response.
     if (state === 'credited') await billing.finishPurchase(transaction.receipt);
   }

@@ -2,10 +2,8 @@ import dayjs from 'dayjs';
 
 import { createErrorResponse } from '../../../test/createTestServer';
 import { PACK } from '../../../test/purchases/createPurchaseServer';
-import { launchPurchaseApp } from '../../../test/purchases/launchPurchaseApp';
+import { launchPurchaseApp, MAX_POLL_DELAY_MS } from '../../../test/purchases/launchPurchaseApp';
 import { selectWaitingStatus } from './purchaseStatus';
-
-const MAX_POLL_DELAY_MS = 30_000;
 
 let app;
 
@@ -138,5 +136,35 @@ describe('a refused receipt', () => {
     const relaunchedApp = await launchPurchaseApp(app);
 
     expect(relaunchedApp.getBalanceSec()).toBe(PACK.seconds);
+  });
+});
+
+describe('a receipt that is credited to another install', () => {
+  beforeEach(async () => {
+    app.routes['POST /purchases'].mockImplementation(async () =>
+      createErrorResponse(409, 'receipt_already_used'),
+    );
+    await app.payAtStore();
+  });
+
+  test("shows the server's reason", async () => {
+    await app.purchases.syncPurchases();
+
+    expect(app.getToast()).toEqual({ messageKey: 'errors.receipt_already_used', tone: 'error' });
+  });
+
+  test('is finished', async () => {
+    await app.purchases.syncPurchases();
+
+    expect(await app.billing.listUnfinishedPurchases()).toEqual([]);
+  });
+
+  test('is finished by the next poll after finishPurchase fails', async () => {
+    jest.spyOn(app.billing, 'finishPurchase').mockRejectedValueOnce(new Error('disconnected'));
+    await app.purchases.syncPurchases();
+
+    await jest.advanceTimersByTimeAsync(MAX_POLL_DELAY_MS);
+
+    expect(await app.billing.listUnfinishedPurchases()).toEqual([]);
   });
 });

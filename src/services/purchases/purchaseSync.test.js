@@ -1,10 +1,8 @@
 import { createErrorResponse } from '../../../test/createTestServer';
 import { holdNextCall } from '../../../test/holdNextCall';
 import { PACK } from '../../../test/purchases/createPurchaseServer';
-import { launchPurchaseApp } from '../../../test/purchases/launchPurchaseApp';
+import { launchPurchaseApp, MAX_POLL_DELAY_MS } from '../../../test/purchases/launchPurchaseApp';
 import { selectWaitingStatus } from './purchaseStatus';
-
-const MAX_POLL_DELAY_MS = 30_000;
 
 let app;
 
