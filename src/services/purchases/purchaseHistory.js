@@ -1,3 +1,5 @@
+import { isAwaitingCredit } from './purchaseStore';
+
 /** The query that adds purchases unknown to this phone and removes those that have left it. */
 export function createPurchaseHistoryQuery({ api, store, syncPurchases }) {
   const { loadCache, findPurchase, savePurchase, removePurchase } = store.getState();
@@ -13,6 +15,8 @@ export function createPurchaseHistoryQuery({ api, store, syncPurchases }) {
     const missingIds = cachedIds.filter((id) => !purchases.some((purchase) => purchase.id === id));
     const unknownPurchases = purchases.filter(({ id }) => !findPurchase(id));
     await Promise.all([...missingIds.map(removePurchase), ...unknownPurchases.map(savePurchase)]);
+    // Starts the polling of a purchase that a restore moved here before it was credited.
+    if (unknownPurchases.some(isAwaitingCredit)) await syncPurchases();
     return purchases;
   }
 

@@ -1,5 +1,6 @@
 import { holdNextCall } from '../../../test/holdNextCall';
-import { launchPurchaseApp } from '../../../test/purchases/launchPurchaseApp';
+import { PACK } from '../../../test/purchases/createPurchaseServer';
+import { launchPurchaseApp, MAX_POLL_DELAY_MS } from '../../../test/purchases/launchPurchaseApp';
 
 let app;
 
@@ -52,4 +53,14 @@ test('keeps a purchase made while an older list is in transit', async () => {
   await refresh;
 
   expect(app.getPurchaseState().purchases).toHaveLength(1);
+});
+
+test('polls a pending purchase that a restore added until it is credited', async () => {
+  app.server.submitReceipt('fake:minutes_30:restored:pending');
+  await refreshHistory();
+
+  app.server.settleNewestPurchase('credited');
+  await jest.advanceTimersByTimeAsync(MAX_POLL_DELAY_MS);
+
+  expect(app.getBalanceSec()).toBe(PACK.seconds);
 });
