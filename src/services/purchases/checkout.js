@@ -20,7 +20,7 @@ export function createCheckout({ billing, store, toastStore, syncPurchases, refr
       await requestPayment(packId);
     } catch (error) {
       if (error.code === 'store_unavailable') refreshCatalog();
-      store.setState({ failureCode: 'payment_failed' });
+      else store.setState({ failureCode: 'payment_failed' });
       // A store can fail after taking the payment, or because an earlier purchase is unfinished.
       syncPurchases();
     } finally {

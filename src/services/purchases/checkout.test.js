@@ -54,6 +54,14 @@ test('shows a declined payment as failed', async () => {
   expect(selectFailureStatus(app.getPurchaseState())).toBe('failed');
 });
 
+test('does not show an unavailable store as a failed payment', async () => {
+  await app.billing.setStorefront('unavailable');
+
+  await app.purchases.buyPack(PACK.id);
+
+  expect(selectFailureStatus(app.getPurchaseState())).toBeNull();
+});
+
 test('clears a failure when the next checkout starts', async () => {
   await app.buyPack('declined');
 
