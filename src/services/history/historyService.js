@@ -25,6 +25,8 @@ export function createHistoryService({
   const repository = createConversationRepository(database);
   const savedAudio = createSavedAudio({ files, repository });
   const queries = createHistoryQueries({ repository, files, queryClient });
+  // Distinguishes a deleted turn from one that could not be saved and still plays from the cache.
+  const savedTurnIds = new Set();
 
   async function runWrite(operation, showError = showStorageError) {
     try {
@@ -41,8 +43,11 @@ export function createHistoryService({
   /** Rows go first: if their transaction fails, the conversations keep their audio. */
   async function finishDeletion(audioPaths) {
     await queries.invalidateAll();
-    await savedAudio.deleteFiles(audioPaths);
-    await repository.eraseDeletedText();
+    try {
+      await savedAudio.deleteFiles(audioPaths);
+    } finally {
+      await repository.eraseDeletedText();
+    }
   }
 
   function runRequestedDeletion(deleteRows, successMessageKey) {
@@ -64,9 +69,9 @@ export function createHistoryService({
         excludedId: openConversationId,
       };
       const audioPaths = cleanupDays > 0 ? await repository.deleteExpiredConversations(filter) : [];
-      // Both steps also complete a deletion that an app kill interrupted.
-      await finishDeletion(audioPaths);
-      await savedAudio.deleteOrphanFiles();
+      // The orphan files and the erasure also complete a deletion that an app kill interrupted.
+      const orphanFileNames = await savedAudio.listOrphanFiles();
+      await finishDeletion([...new Set([...audioPaths, ...orphanFileNames])]);
     });
   }
 
@@ -75,10 +80,17 @@ export function createHistoryService({
     queries,
     runCleanup,
 
-    saveTurn: (conversation, turn) => runWrite(() => repository.saveTurn(conversation, turn)),
+    saveTurn: (conversation, turn) =>
+      runWrite(async () => {
+        await repository.saveTurn(conversation, turn);
+        savedTurnIds.add(turn.id);
+      }),
 
     /** Moves `fileName` from the `cache` area to the `document` area, if the turn is saved. */
-    attachAudio: (turnId, fileName) => runWrite(() => savedAudio.attachFile(turnId, fileName)),
+    attachAudio: (turnId, fileName) =>
+      runWrite(async () => {
+        if (savedTurnIds.has(turnId)) await savedAudio.attachFile(turnId, fileName);
+      }),
 
     updateTurnCharge: (turnId, chargedSec) =>
       runWrite(() => repository.updateTurnCharge(turnId, chargedSec)),

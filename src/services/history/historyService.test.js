@@ -88,6 +88,15 @@ describe('attachAudio', () => {
     expect(await files.list('document')).toEqual([]);
   });
 
+  test('leaves no file when the conversation was deleted during the download', async () => {
+    await saveConversation('deleted');
+    await history.deleteConversation('deleted');
+
+    await history.attachAudio('deleted', 'deleted.mp3');
+
+    expect([...(await files.list('cache')), ...(await files.list('document'))]).toEqual([]);
+  });
+
   test('keeps a file that is attached during a cleanup', async () => {
     await saveConversation('saved');
     const heldListing = holdNextCall(files.list);
@@ -102,6 +111,16 @@ describe('attachAudio', () => {
 });
 
 describe('deletion', () => {
+  async function disableSecureDelete() {
+    const connection = await adapters.openDatabase();
+    await connection.execAsync('PRAGMA secure_delete = OFF');
+  }
+
+  async function isTurnTextInDatabaseFile() {
+    const connection = await adapters.openDatabase();
+    return Buffer.from(connection.exportBytes()).includes(buildTurn().sourceText);
+  }
+
   beforeEach(async () => {
     await saveConversationWithAudio('first');
     await saveConversationWithAudio('second');
@@ -119,13 +138,46 @@ describe('deletion', () => {
     expect(await files.list('document')).toEqual([]);
   });
 
-  test('erases the text from the database file', async () => {
-    const connection = await adapters.openDatabase();
-    await connection.execAsync('PRAGMA secure_delete = OFF');
+  test('removes audio that a failed move left in the cache', async () => {
+    files.moveToDocuments.mockRejectedValueOnce(new Error('No space left on device'));
+    await saveConversationWithAudio('unmoved');
+
+    await history.deleteConversation('unmoved');
+
+    expect(await files.list('cache')).toEqual([]);
+  });
+
+  test('removes the other files when one cannot be removed', async () => {
+    files.remove.mockRejectedValueOnce(new Error('Operation not permitted'));
 
     await history.deleteAllConversations();
 
-    expect(Buffer.from(connection.exportBytes()).includes(buildTurn().sourceText)).toBe(false);
+    expect(await files.list('document')).toHaveLength(1);
+  });
+
+  test('shows an error when a file cannot be removed', async () => {
+    files.remove.mockRejectedValueOnce(new Error('Operation not permitted'));
+
+    await history.deleteAllConversations();
+
+    expect(getToast()).toMatchObject({ messageKey: 'history:toast.deleteFailed' });
+  });
+
+  test('erases the text although a file cannot be removed', async () => {
+    await disableSecureDelete();
+    files.remove.mockRejectedValueOnce(new Error('Operation not permitted'));
+
+    await history.deleteAllConversations();
+
+    expect(await isTurnTextInDatabaseFile()).toBe(false);
+  });
+
+  test('erases the text from the database file', async () => {
+    await disableSecureDelete();
+
+    await history.deleteAllConversations();
+
+    expect(await isTurnTextInDatabaseFile()).toBe(false);
   });
 
   test('keeps the audio when the disk is full', async () => {
@@ -179,6 +231,16 @@ describe('runCleanup', () => {
     await history.runCleanup();
 
     expect(await files.list('document')).toEqual(['old.mp3', 'recent.mp3']);
+  });
+
+  test('deletes orphan files when the disk is too full to rebuild the database', async () => {
+    await setCleanupDays(1);
+    files.addFile('document', 'orphan.mp3');
+    jest.spyOn(services.database, 'runStatement').mockRejectedValue(new Error('disk is full'));
+
+    await history.runCleanup();
+
+    expect(await files.list('document')).toEqual(['recent.mp3']);
   });
 
   test('runs when the app returns to the foreground', async () => {
