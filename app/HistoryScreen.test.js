@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
+import { Dimensions } from 'react-native';
 
 import { ServicesContext } from '../src/hooks/useServices';
 import { createI18n } from '../src/i18n/createI18n';
@@ -49,6 +50,14 @@ test('deletes a conversation through the screen reader action', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Delete conversation' }));
 
   expect(await screen.findByText('No saved conversations', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
+test('a closed row leaves a drag to the right to the back gesture', async () => {
+  await renderHistory(1);
+
+  const { dragOffsetFromLeftEdge } = screen.UNSAFE_getByType('Swipeable').props;
+
+  expect(dragOffsetFromLeftEdge).toBe(Dimensions.get('window').width);
 });
 
 test('loads the next page when the end of the list is reached', async () => {

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { pressedStyle } from '../../theme/layout';
@@ -32,6 +32,7 @@ export function SwipeToDeleteRow({
 }) {
   const { t } = useTranslation('history');
   const colors = useColors();
+  const { width: windowWidth } = useWindowDimensions();
   const swipeableRef = useRef(null);
   // The row moves with the pointer, so the release that ends a drag can also count as a press.
   const isDisplacedRef = useRef(false);
@@ -73,6 +74,8 @@ export function SwipeToDeleteRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      // A closed row must not capture a drag to the right, which is the back gesture on iOS.
+      dragOffsetFromLeftEdge={isSwiped ? undefined : windowWidth}
       renderRightActions={renderDeleteButton}
       onSwipeableOpenStartDrag={() => setIsDisplaced(true)}
       onSwipeableClose={() => setIsDisplaced(false)}
