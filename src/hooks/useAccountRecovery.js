@@ -20,10 +20,12 @@ export function useRecoveryCode() {
   };
 }
 
-/** True from the first purchase until the owner has opened the recovery code. */
+/** True from the first purchase until the owner has opened this install's recovery code. */
 export function useShouldOfferRecoveryCode() {
-  const { storedCodeQuery, historyQuery } = useServices().purchases;
+  const { storedCodeQuery, codeOwnershipQuery, historyQuery } = useServices().purchases;
   const storedCode = useQuery(storedCodeQuery);
+  // Discards a code that a restore moved away, which would not recover time bought here.
+  useQuery(codeOwnershipQuery);
   // Finds a purchase that the server completed while the app was closed.
   useQuery(historyQuery);
   return usePurchaseStore(selectHasPurchase) && storedCode.data === null;

@@ -13,15 +13,17 @@ export function createAccountRecovery({
   const { secureStore, system } = adapters;
   const { showToast, showStorageError } = toastStore.getState();
 
-  const loadStoredCode = () => secureStore.getItem(RECOVERY_CODE_KEY);
+  // A discarded code is stored as an empty string.
+  const loadStoredCode = async () => (await secureStore.getItem(RECOVERY_CODE_KEY)) || null;
   const storedCodeQuery = {
     queryKey: ['recoveryCode', 'stored'],
     queryFn: loadStoredCode,
     networkMode: 'always',
   };
 
+  /** @param {string|null} recoveryCode */
   async function storeCode(recoveryCode) {
-    await secureStore.setItem(RECOVERY_CODE_KEY, recoveryCode).catch(showStorageError);
+    await secureStore.setItem(RECOVERY_CODE_KEY, recoveryCode ?? '').catch(showStorageError);
     queryClient.setQueryData(storedCodeQuery.queryKey, recoveryCode);
   }
 
@@ -32,8 +34,19 @@ export function createAccountRecovery({
     return recoveryCode;
   }
 
+  // The replacement is not stored: a stored code counts as seen, and Buy time must offer one again.
+  async function checkCodeOwnership() {
+    const storedCode = await loadStoredCode();
+    if (storedCode === null) return false;
+    const { recoveryCode } = await api.createRecoveryCode(storedCode);
+    const isOwned = recoveryCode === storedCode;
+    if (!isOwned) await storeCode(null);
+    return isOwned;
+  }
+
   return {
     storedCodeQuery,
+    codeOwnershipQuery: { queryKey: ['recoveryCode', 'ownership'], queryFn: checkCodeOwnership },
     currentCodeQuery: { queryKey: ['recoveryCode', 'current'], queryFn: refreshCode, gcTime: 0 },
 
     /** Moves the code's account to this install. Rejects with an ApiError. */

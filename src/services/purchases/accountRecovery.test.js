@@ -44,6 +44,33 @@ test('replaces a stored code that moved to another install', async () => {
   expect(await fetchStoredCode()).toBe(SECOND_CODE);
 });
 
+describe('the ownership check', () => {
+  const checkOwnership = () => app.fetchQuery(app.purchases.codeOwnershipQuery);
+
+  test('discards a stored code that moved to another install', async () => {
+    await fetchCurrentCode();
+    app.routes['POST /account/recovery-code'].mockResolvedValue({ recoveryCode: SECOND_CODE });
+
+    await checkOwnership();
+
+    expect(await fetchStoredCode()).toBeNull();
+  });
+
+  test('keeps a stored code that belongs to this install', async () => {
+    await fetchCurrentCode();
+
+    await checkOwnership();
+
+    expect(await fetchStoredCode()).toBe(FIRST_CODE);
+  });
+
+  test('sends no request without a stored code', async () => {
+    await checkOwnership();
+
+    expect(app.routes['POST /account/recovery-code']).not.toHaveBeenCalled();
+  });
+});
+
 test('returns a new code although it cannot be stored', async () => {
   app.adapters.secureStore.setItem.mockRejectedValueOnce(new Error('keystore failure'));
 
