@@ -16,8 +16,8 @@ export async function advanceTime(durationMs = 0) {
 
 /** Opens an English and Spanish conversation with consent and 600 s, under fake timers. */
 export async function startTestConversation(settings = {}) {
-  const phone = await createTestServices();
-  const { adapters, services } = phone;
+  const fixture = await createTestServices();
+  const { adapters, services } = fixture;
   const { conversation, settingsStore } = services;
   await settingsStore.getState().updateSettings({ consentAt: '2027-01-01T00:00:00Z', ...settings });
   await advanceTime();
@@ -46,16 +46,16 @@ export async function startTestConversation(settings = {}) {
   }
 
   return {
-    ...phone,
+    ...fixture,
     conversation,
     startRecording,
     emitSpeech,
     speakSentence,
     getState: conversation.store.getState,
     getLastTurn: () => conversation.store.getState().turns.at(-1),
-    getUpload: (index) => phone.routes['POST /turn'].mock.calls[index][0].body,
+    getUpload: (index) => fixture.routes['POST /turn'].mock.calls[index][0].body,
     listCancelledIds: () =>
-      phone.routes['POST /turns/{id}/cancel'].mock.calls.map(([{ id }]) => id),
+      fixture.routes['POST /turns/{id}/cancel'].mock.calls.map(([{ id }]) => id),
     setBalanceSec: (balanceSec) => services.accountStore.setState({ balanceSec }),
   };
 }

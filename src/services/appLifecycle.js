@@ -47,7 +47,7 @@ export function startAppLifecycle(services) {
 
   const unsubscribers = [
     adapters.appState.subscribe(handleAppState),
-    adapters.network.subscribe(networkStore.getState().setIsOnline),
+    networkStore.getState().watchConnectivity(),
     networkStore.subscribe(handleConnectivity),
   ];
   onlineManager.setOnline(networkStore.getState().isOnline);

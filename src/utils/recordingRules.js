@@ -5,9 +5,11 @@ import { estimateChargeSec } from './chargeEstimate';
 const MIN_RECORDING_MS = 500;
 const NO_SPEECH_TIMEOUT_MS = 6000;
 const CAP_WARNING_MS = 5000;
+// A handover between Wi-Fi and mobile data reads as a brief outage.
+const OFFLINE_GRACE_MS = 2000;
 
 /**
- * @typedef {'complete'|'nothingHeard'|'lengthCap'|'noSpeechAtCap'|'balanceCap'} RecordingOutcome
+ * @typedef {'complete'|'nothingHeard'|'lengthCap'|'noSpeechAtCap'|'balanceCap'|'offline'} RecordingOutcome
  * @typedef {'tapToFinish'|'lengthCap'|'balanceCap'} RecordingWarning
  */
 
@@ -16,6 +18,7 @@ const CAP_WARNING_MS = 5000;
  * @param {object} state
  * @param {number} state.durationMs
  * @param {number} state.speechDurationMs 0 while the detector has found no speech.
+ * @param {number} state.offlineMs For how long the phone has been offline.
  * @param {boolean} state.isEndOfSpeech
  * @param {boolean} state.isQuiet The metering is valid and shows that nobody spoke.
  * @param {boolean} state.isFinishRequested The speaker tapped, or released a hold.
@@ -26,23 +29,25 @@ const CAP_WARNING_MS = 5000;
 export function assessRecording(state) {
   const { durationMs, speechDurationMs, isFinishRequested, route, balanceSec } = state;
   const hasSpeech = speechDurationMs > 0;
-
-  if (durationMs < MIN_RECORDING_MS || (!hasSpeech && state.isQuiet)) {
-    const isOver = isFinishRequested || durationMs >= NO_SPEECH_TIMEOUT_MS;
-    return isOver ? { speechMs: 0, outcome: 'nothingHeard' } : { speechMs: 0 };
-  }
-
+  const isAwaitingSpeech = !hasSpeech && durationMs < NO_SPEECH_TIMEOUT_MS;
   // Without usable metering, the whole recording counts as speech.
   const speechMs = hasSpeech ? speechDurationMs : durationMs;
+
+  if (state.offlineMs >= OFFLINE_GRACE_MS) return { speechMs, outcome: 'offline' };
+  if (durationMs < MIN_RECORDING_MS || (!hasSpeech && state.isQuiet)) {
+    const shouldClose = isFinishRequested || durationMs >= NO_SPEECH_TIMEOUT_MS;
+    return shouldClose ? { speechMs: 0, outcome: 'nothingHeard' } : { speechMs: 0 };
+  }
+
   const chargedMs = Math.max(speechMs, durationMs - turnLimits.maxFreeSilenceMs);
   const reachesBalanceIn = (delayMs) => estimateChargeSec(chargedMs + delayMs, route) >= balanceSec;
   const reachesLengthIn = (delayMs) => durationMs + delayMs >= turnLimits.maxRecordingMs;
 
   if (isFinishRequested || state.isEndOfSpeech) return { speechMs, outcome: 'complete' };
-  if (reachesBalanceIn(0)) return { speechMs, outcome: 'balanceCap' };
+  if (reachesBalanceIn(0) && !isAwaitingSpeech) return { speechMs, outcome: 'balanceCap' };
   if (reachesLengthIn(0)) return { speechMs, outcome: hasSpeech ? 'lengthCap' : 'noSpeechAtCap' };
   if (reachesBalanceIn(CAP_WARNING_MS)) return { speechMs, warning: 'balanceCap' };
   if (reachesLengthIn(CAP_WARNING_MS)) return { speechMs, warning: 'lengthCap' };
-  if (!hasSpeech && durationMs >= NO_SPEECH_TIMEOUT_MS) return { speechMs, warning: 'tapToFinish' };
+  if (!hasSpeech && !isAwaitingSpeech) return { speechMs, warning: 'tapToFinish' };
   return { speechMs };
 }

@@ -3,6 +3,7 @@ import { assessRecording } from './recordingRules';
 const SPEAKING = {
   durationMs: 3000,
   speechDurationMs: 2000,
+  offlineMs: 0,
   isEndOfSpeech: false,
   isQuiet: false,
   isFinishRequested: false,
@@ -56,6 +57,12 @@ it.each([
     'counts silence beyond the free 8 s toward the balance',
     { durationMs: 20_000, balanceSec: 12 },
     { speechMs: 2000, outcome: 'balanceCap' },
+  ],
+  ['fails after 2 s offline', { offlineMs: 2000 }, { speechMs: 2000, outcome: 'offline' }],
+  [
+    'does not stop at the balance for noise before the first word',
+    { durationMs: 5500, speechDurationMs: 0, balanceSec: 5 },
+    { speechMs: 5500, warning: 'balanceCap' },
   ],
 ])('%s', (_name, changes, expected) => {
   expect(assessRecording({ ...SPEAKING, ...changes })).toEqual(expected);

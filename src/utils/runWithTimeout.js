@@ -8,13 +8,17 @@ export class TimeoutError extends Error {}
  * @returns {Promise<T>} Rejects with a TimeoutError if the timeout aborted the operation.
  */
 export async function runWithTimeout(operation, { timeoutMs, signal }) {
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), timeoutMs);
+  const timeoutController = new AbortController();
+  const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
   try {
-    return await operation(signal ? AbortSignal.any([signal, timeout.signal]) : timeout.signal);
+    return await operation(
+      signal ? AbortSignal.any([signal, timeoutController.signal]) : timeoutController.signal,
+    );
   } catch (error) {
     // On a phone an abort and a network failure reject alike; only the signal tells them apart.
-    throw timeout.signal.aborted ? new TimeoutError(`no result within ${timeoutMs} ms`) : error;
+    throw timeoutController.signal.aborted
+      ? new TimeoutError(`no result within ${timeoutMs} ms`)
+      : error;
   } finally {
     clearTimeout(timer);
   }

@@ -30,20 +30,48 @@ it('repeats a failed download on reconnect', async () => {
   expect(getLastTurn().audioState).toBe('ready');
 });
 
-it('keeps the text with the corrected charge when synthesis failed', async () => {
-  const { adapters, routes, speakSentence, getLastTurn } = await startTestConversation();
-  adapters.files.download.mockRejectedValueOnce(new Error('status 410'));
-  routes['GET /turns/{id}'].mockResolvedValueOnce({
-    state: 'settled',
-    audioState: 'failed',
-    chargedSec: 2,
-  });
-
+it('repeats a failed download without a reconnect', async () => {
+  const { adapters, speakSentence, getLastTurn } = await startTestConversation();
+  adapters.files.download.mockRejectedValueOnce(new Error('connection reset'));
   await speakSentence();
 
-  expect(getLastTurn()).toMatchObject({
-    translatedText: 'text in es',
-    audioState: 'unavailable',
-    chargedSec: 2,
+  await advanceTime(2000);
+
+  expect(getLastTurn().audioState).toBe('ready');
+});
+
+it('does not repeat a download after a switch to text only', async () => {
+  const { adapters, conversation, speakSentence } = await startTestConversation();
+  adapters.files.download.mockRejectedValueOnce(new Error('connection reset'));
+  await speakSentence();
+
+  conversation.setOutputMode('text');
+  await advanceTime(60_000);
+
+  expect(adapters.files.download).toHaveBeenCalledTimes(1);
+});
+
+describe('when synthesis failed', () => {
+  async function speakWithoutAudio() {
+    const { adapters, routes, speakSentence, getLastTurn } = await startTestConversation();
+    adapters.files.download.mockRejectedValueOnce(new Error('status 410'));
+    routes['GET /turns/{id}'].mockResolvedValueOnce({
+      state: 'settled',
+      audioState: 'failed',
+      chargedSec: 2,
+    });
+    await speakSentence();
+    return getLastTurn();
+  }
+
+  it('keeps the text', async () => {
+    expect(await speakWithoutAudio()).toMatchObject({
+      translatedText: 'text in es',
+      audioState: 'unavailable',
+    });
+  });
+
+  it('shows the corrected charge', async () => {
+    expect((await speakWithoutAudio()).chargedSec).toBe(2);
   });
 });

@@ -12,6 +12,7 @@ export function createCancelQueue({ api, database, accountStore, networkStore, t
   // Uploading or confirmed. A confirmed id stays here: a flush may have listed it already.
   const protectedIds = new Set();
   const retryTimer = createBackoffTimer(flushCancels, RETRY_DELAYS);
+  let lastFlush = Promise.resolve();
 
   async function sendCancel(turnId) {
     try {
@@ -22,7 +23,7 @@ export function createCancelQueue({ api, database, accountStore, networkStore, t
     }
   }
 
-  async function flushCancels() {
+  async function cancelStoredAttempts() {
     if (!networkStore.getState().isOnline) return;
     try {
       const turnIds = await attemptRepository.listAttemptIds();
@@ -34,6 +35,11 @@ export function createCancelQueue({ api, database, accountStore, networkStore, t
     } catch {
       retryTimer.schedule();
     }
+  }
+
+  // One at a time: an earlier flush that succeeds must not reset the retry of a later one.
+  function flushCancels() {
+    lastFlush = lastFlush.then(cancelStoredAttempts);
   }
 
   return {

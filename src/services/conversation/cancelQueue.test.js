@@ -22,27 +22,27 @@ it('cancels an attempt that a proxy answered with 502', async () => {
 });
 
 it('cancels an attempt on reconnect', async () => {
-  const phone = await startTestConversation();
-  holdNextCall(phone.routes['POST /turn']);
-  await phone.speakSentence();
-  phone.adapters.network.emit(false);
+  const fixture = await startTestConversation();
+  holdNextCall(fixture.routes['POST /turn']);
+  await fixture.speakSentence();
+  fixture.adapters.network.emit(false);
   await advanceTime();
 
-  phone.adapters.network.emit(true);
+  fixture.adapters.network.emit(true);
   await advanceTime();
 
-  expect(phone.listCancelledIds()).toEqual([phone.getUpload(0).turnId]);
+  expect(fixture.listCancelledIds()).toEqual([fixture.getUpload(0).turnId]);
 });
 
 it('cancels an attempt at the launch after an app kill', async () => {
-  const phone = await startTestConversation();
-  holdNextCall(phone.routes['POST /turn']);
-  await phone.speakSentence();
+  const fixture = await startTestConversation();
+  holdNextCall(fixture.routes['POST /turn']);
+  await fixture.speakSentence();
 
-  await createTestServices(phone);
+  await createTestServices(fixture);
   await advanceTime();
 
-  expect(phone.listCancelledIds()).toEqual([phone.getUpload(0).turnId]);
+  expect(fixture.listCancelledIds()).toEqual([fixture.getUpload(0).turnId]);
 });
 
 it('repeats a failed cancel until the server accepts it', async () => {
@@ -80,20 +80,44 @@ it('does not cancel an upload in progress when the app returns to the foreground
 });
 
 it('does not cancel a finished turn at the next launch', async () => {
-  const phone = await startTestConversation();
-  await phone.speakSentence();
+  const fixture = await startTestConversation();
+  await fixture.speakSentence();
 
-  await createTestServices(phone);
+  await createTestServices(fixture);
   await advanceTime();
 
-  expect(phone.listCancelledIds()).toEqual([]);
+  expect(fixture.listCancelledIds()).toEqual([]);
 });
 
-it('fails the turn before its upload when the attempt cannot be stored', async () => {
+it('reports a storage failure when the attempt cannot be stored', async () => {
   const { services, speakSentence, getLastTurn } = await startTestConversation();
   jest.spyOn(services.database, 'runStatement').mockRejectedValueOnce(new Error('disk is full'));
 
   await speakSentence();
 
   expect(getLastTurn().failureReason).toBe('storage');
+});
+
+it('uploads nothing when the attempt cannot be stored', async () => {
+  const { services, routes, speakSentence } = await startTestConversation();
+  jest.spyOn(services.database, 'runStatement').mockRejectedValueOnce(new Error('disk is full'));
+
+  await speakSentence();
+
+  expect(routes['POST /turn']).not.toHaveBeenCalled();
+});
+
+it('repeats a cancel that failed while an earlier one was pending', async () => {
+  const { services, routes, speakSentence } = await startTestConversation();
+  routes['POST /turn'].mockRejectedValue(new Error('connection reset'));
+  const firstCancel = holdNextCall(routes['POST /turns/{id}/cancel']);
+  routes['POST /turns/{id}/cancel'].mockRejectedValueOnce(new Error('connection reset'));
+  await speakSentence();
+  await speakSentence();
+
+  firstCancel.release();
+  await advanceTime();
+  await advanceTime(2000);
+
+  expect(await services.database.getAll('SELECT * FROM unconfirmed_attempts')).toEqual([]);
 });

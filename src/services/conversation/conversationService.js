@@ -35,6 +35,11 @@ export function createConversationService(services) {
   });
   let pressedAtMs = 0;
 
+  const dismissBuyPrompt = () => store.getState().setIsBuyPromptVisible(false);
+  accountStore.subscribe((account, previous) => {
+    if (account.balanceSec > previous.balanceSec) dismissBuyPrompt();
+  });
+
   function getOpenConversationId() {
     const { conversation } = store.getState();
     return conversation?.endedAt === null ? conversation.id : null;
@@ -63,17 +68,12 @@ export function createConversationService(services) {
     if (activeTurn.status === 'recording') turnRecorder.finishRecording();
   }
 
-  function silencePlayback() {
-    playback.disarmAutoplay();
-    playback.stopPlayback();
-  }
-
   return {
     store,
     getOpenConversationId,
     cancelTurn: turnRunner.cancelTurn,
     enlargeTurn: store.getState().enlargeTurn,
-    dismissBuyPrompt: () => store.getState().setIsBuyPromptVisible(false),
+    dismissBuyPrompt,
     playTurn: playback.playTurn,
     stopPlayback: playback.stopPlayback,
     retryDownloads: audioDownloader.retryDownloads,
@@ -104,7 +104,7 @@ export function createConversationService(services) {
       const endedAt = new Date().toISOString();
 
       turnRunner.cancelTurn();
-      silencePlayback();
+      playback.cancelPlayback();
       closeConversation(endedAt);
       turns.forEach((turn) => turn.recording && turnRunner.deleteRecording(turn.recording));
       if (conversation.saved) history.finishConversation(conversation.id, endedAt);
@@ -124,13 +124,13 @@ export function createConversationService(services) {
     retryTurn: (failedTurn) => startTurnIfAllowed(() => turnRunner.rerunTurn(failedTurn)),
 
     setOutputMode(outputMode) {
-      if (outputMode === 'text') silencePlayback();
+      if (outputMode === 'text') playback.stopPlayback();
       settingsStore.getState().updateSettings({ outputMode });
     },
 
     /** On a lock or a call. A turn that is already processing completes or is refunded. */
     stopAudio() {
-      silencePlayback();
+      playback.cancelPlayback();
       if (store.getState().activeTurn?.status !== 'processing') turnRunner.cancelTurn();
     },
 

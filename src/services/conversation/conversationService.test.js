@@ -134,14 +134,14 @@ describe('End', () => {
   });
 
   it('cancels an upload on the server', async () => {
-    const phone = await startTestConversation();
-    holdNextCall(phone.routes['POST /turn']);
-    await phone.speakSentence();
+    const fixture = await startTestConversation();
+    holdNextCall(fixture.routes['POST /turn']);
+    await fixture.speakSentence();
 
-    phone.conversation.endConversation();
+    fixture.conversation.endConversation();
     await advanceTime();
 
-    expect(phone.listCancelledIds()).toEqual([phone.getUpload(0).turnId]);
+    expect(fixture.listCancelledIds()).toEqual([fixture.getUpload(0).turnId]);
   });
 
   it('keeps a late response out of the next conversation', async () => {
@@ -179,15 +179,15 @@ describe('End', () => {
   });
 
   it("lets a saved conversation's download finish", async () => {
-    const phone = await startTestConversation({ saveEnabled: true });
-    const download = holdNextCall(phone.adapters.files.download);
-    await phone.speakSentence();
+    const fixture = await startTestConversation({ saveEnabled: true });
+    const download = holdNextCall(fixture.adapters.files.download);
+    await fixture.speakSentence();
 
-    phone.conversation.endConversation();
+    fixture.conversation.endConversation();
     download.release();
     await advanceTime();
 
-    expect(await phone.adapters.files.list('document')).toHaveLength(1);
+    expect(await fixture.adapters.files.list('document')).toHaveLength(1);
   });
 
   it("deletes a failed turn's recording", async () => {
@@ -202,11 +202,11 @@ describe('End', () => {
 });
 
 it('deletes the audio that an app kill left behind at the next launch', async () => {
-  const phone = await startTestConversation();
-  await phone.speakSentence();
+  const fixture = await startTestConversation();
+  await fixture.speakSentence();
 
-  await createTestServices(phone);
+  await createTestServices(fixture);
   await advanceTime();
 
-  expect(await phone.adapters.files.list('cache')).toEqual([]);
+  expect(await fixture.adapters.files.list('cache')).toEqual([]);
 });

@@ -49,12 +49,19 @@ import { PARTNER } from '../../utils/speakers';
  * @property {TurnRecording} recording Kept for Retry.
  */
 
+/**
+ * @typedef {object} ActiveTurn
+ * @property {Speaker} speaker
+ * @property {'preparing'|'recording'|'processing'} status
+ * @property {string} [retriedTurnId] The failed turn that its result replaces.
+ */
+
 const EMPTY_STATE = {
   /** @type {Conversation|null} */
   conversation: null,
   /** @type {(DoneTurn|FailedTurn)[]} */
   turns: [],
-  /** @type {{speaker: Speaker, status: 'preparing'|'recording'|'processing'}|null} */
+  /** @type {ActiveTurn|null} */
   activeTurn: null,
   /** @type {{speaker: Speaker, kind: string}|null} `kind` has text under `notice.<kind>`. */
   notice: null,
@@ -83,11 +90,11 @@ export function createConversationStore() {
 
     /** Replaces the active turn with its result in one update, so that the screen renders once. */
     appendTurn(turn) {
-      const { conversation, turns } = get();
+      const { conversation, turns, activeTurn } = get();
       const isFirstResponse =
         turn.speaker === PARTNER && turn.status === 'done' && !conversation.partnerResponded;
       set({
-        turns: [...turns, turn],
+        turns: [...turns.filter(({ id }) => id !== activeTurn?.retriedTurnId), turn],
         activeTurn: null,
         enlargedTurnIds: {},
         isBuyPromptVisible: turn.failureReason === 'balance',
@@ -99,8 +106,6 @@ export function createConversationStore() {
 
     updateTurn: (id, changes) =>
       set({ turns: get().turns.map((turn) => (turn.id === id ? { ...turn, ...changes } : turn)) }),
-
-    removeTurn: (id) => set({ turns: get().turns.filter((turn) => turn.id !== id) }),
 
     /** Ignored during the reader's own turn, whose talk button it would cover. */
     enlargeTurn(reader, turnId) {

@@ -1,9 +1,9 @@
 const SLOW_RATE = 0.7;
 
 /** Plays one translation at a time, and none while the microphone is open. */
-export function createTranslationPlayback({ adapters, store }) {
+export function createTranslationPlayback({ adapters, settingsStore, store }) {
   let activePlayer = null;
-  let isAutoplayArmed = false;
+  let cancelCount = 0;
 
   function stopPlayback() {
     if (!activePlayer) return;
@@ -24,23 +24,29 @@ export function createTranslationPlayback({ adapters, store }) {
     setPlayingTurnId(turnId);
   }
 
+  /** Also keeps audio that is still in transit from playing on arrival. */
+  function cancelPlayback() {
+    cancelCount += 1;
+    stopPlayback();
+  }
+
   return {
     playTurn,
     stopPlayback,
+    cancelPlayback,
 
-    /** Called as a turn begins. A lock disarms it, so that nothing plays after the unlock. */
-    armAutoplay() {
-      isAutoplayArmed = true;
-    },
-
-    disarmAutoplay() {
-      isAutoplayArmed = false;
-    },
-
-    /** Plays downloaded audio, unless a newer turn has begun since. */
-    autoplayTurn(turnId) {
-      const { turns, activeTurn } = store.getState();
-      if (isAutoplayArmed && activeTurn === null && turns.at(-1)?.id === turnId) playTurn(turnId);
+    /**
+     * Called as a turn begins.
+     * @returns {(turnId: string) => void} Plays that turn's audio, unless a lock, End or a newer
+     *   turn has cancelled playback since.
+     */
+    prepareAutoplay() {
+      cancelPlayback();
+      const initialCancelCount = cancelCount;
+      return (turnId) => {
+        const isVoiceOn = settingsStore.getState().outputMode === 'voice_text';
+        if (isVoiceOn && cancelCount === initialCancelCount) playTurn(turnId);
+      };
     },
   };
 }

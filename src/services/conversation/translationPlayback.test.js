@@ -11,12 +11,12 @@ it('plays a translation once it is downloaded', async () => {
 });
 
 it('plays a saved translation from the document directory', async () => {
-  const phone = await startTestConversation({ saveEnabled: true });
+  const fixture = await startTestConversation({ saveEnabled: true });
 
-  await phone.speakSentence();
+  await fixture.speakSentence();
 
-  const expectedUri = `file:///document/${phone.getLastTurn().id}.mp3`;
-  expect(phone.adapters.player.listPlayingUris()).toEqual([expectedUri]);
+  const expectedUri = `file:///document/${fixture.getLastTurn().id}.mp3`;
+  expect(fixture.adapters.player.listPlayingUris()).toEqual([expectedUri]);
 });
 
 it('replays slowly on request', async () => {
@@ -36,26 +36,26 @@ const INTERRUPTIONS = [
 ];
 
 it.each(INTERRUPTIONS)('stops playing on %s', async (_name, interruptPlayback) => {
-  const phone = await startTestConversation();
-  await phone.speakSentence();
+  const fixture = await startTestConversation();
+  await fixture.speakSentence();
 
-  interruptPlayback(phone);
+  interruptPlayback(fixture);
 
-  expect(phone.adapters.player.listPlayingUris()).toEqual([]);
+  expect(fixture.adapters.player.listPlayingUris()).toEqual([]);
 });
 
 it.each(INTERRUPTIONS)(
   'does not play a download that ends after %s',
   async (_name, interruptPlayback) => {
-    const phone = await startTestConversation();
-    const download = holdNextCall(phone.adapters.files.download);
-    await phone.speakSentence();
+    const fixture = await startTestConversation();
+    const download = holdNextCall(fixture.adapters.files.download);
+    await fixture.speakSentence();
 
-    interruptPlayback(phone);
+    interruptPlayback(fixture);
     download.release();
     await advanceTime();
 
-    expect(phone.adapters.player.play).not.toHaveBeenCalled();
+    expect(fixture.adapters.player.play).not.toHaveBeenCalled();
   },
 );
 
@@ -73,11 +73,25 @@ it('does not play a turn that was uploading at the lock', async () => {
 });
 
 it('refuses a replay during a recording', async () => {
-  const phone = await startTestConversation();
-  await phone.speakSentence();
-  await phone.startRecording(PARTNER);
+  const fixture = await startTestConversation();
+  await fixture.speakSentence();
+  await fixture.startRecording(PARTNER);
 
-  phone.conversation.playTurn(phone.getLastTurn().id);
+  fixture.conversation.playTurn(fixture.getLastTurn().id);
 
-  expect(phone.adapters.player.listPlayingUris()).toEqual([]);
+  expect(fixture.adapters.player.listPlayingUris()).toEqual([]);
+});
+
+it('does not play a download from before a lock when a later turn is cancelled', async () => {
+  const { adapters, conversation, speakSentence, startRecording } = await startTestConversation();
+  const download = holdNextCall(adapters.files.download);
+  await speakSentence();
+  ['background', 'active'].forEach(adapters.appState.emit);
+  await startRecording();
+
+  conversation.cancelTurn();
+  download.release();
+  await advanceTime();
+
+  expect(adapters.player.play).not.toHaveBeenCalled();
 });

@@ -1,4 +1,8 @@
-const FAILURE_REASONS_BY_OUTCOME = { balanceCap: 'balance', noSpeechAtCap: 'noSpeech' };
+const FAILURE_REASONS_BY_OUTCOME = {
+  balanceCap: 'balance',
+  noSpeechAtCap: 'noSpeech',
+  offline: 'offline',
+};
 
 /** Runs one turn at a time, from top to bottom under one AbortController. */
 export function createTurnRunner(dependencies) {
@@ -7,10 +11,8 @@ export function createTurnRunner(dependencies) {
   let controller = new AbortController();
 
   function beginTurn() {
-    playback.stopPlayback();
-    playback.armAutoplay();
     controller = new AbortController();
-    return controller.signal;
+    return { signal: controller.signal, autoplayTurn: playback.prepareAutoplay() };
   }
 
   function deleteRecording({ uri }) {
@@ -23,7 +25,7 @@ export function createTurnRunner(dependencies) {
     store.getState().appendTurn({ id, status: 'failed', speaker, recording, failureReason });
   }
 
-  async function completeTurn(turn) {
+  async function completeTurn(turn, autoplayTurn) {
     store.getState().appendTurn(turn);
     adapters.system.announce(turn.translatedText);
     const { conversation } = store.getState();
@@ -31,45 +33,47 @@ export function createTurnRunner(dependencies) {
     if (!turn.audioUrl) return;
 
     await audioDownloader.downloadAudio(turn);
-    playback.autoplayTurn(turn.id);
+    autoplayTurn(turn.id);
   }
 
-  async function translateRecording(submission, signal) {
+  async function translateRecording(submission, { signal, autoplayTurn }) {
     const { turn, failureReason } = await turnSubmitter.submitTurn(submission, signal);
-    if (failureReason && !signal.aborted) {
+    if (turn) {
+      deleteRecording(submission.recording);
+      await completeTurn(turn, autoplayTurn);
+    } else if (!signal.aborted) {
       failTurn(submission, failureReason);
-      return;
+    } else if (!submission.isRetry) {
+      // After a cancelled Retry, the failed turn still owns the recording.
+      deleteRecording(submission.recording);
     }
-    deleteRecording(submission.recording);
-    if (turn) await completeTurn(turn);
   }
 
   return {
     deleteRecording,
 
     async runTurn(speaker) {
-      const signal = beginTurn();
-      const recordingResult = turnRecorder.recordTurn(speaker, signal);
+      const run = beginTurn();
+      const recordingResult = turnRecorder.recordTurn(speaker, run.signal);
       api.openConnection();
 
       const { outcome, recording } = await recordingResult;
-      if (signal.aborted) return;
+      if (run.signal.aborted) return;
       if (!recording) {
         store.getState().setActiveTurn(null);
         if (outcome !== 'discarded') store.getState().setNotice(speaker, outcome);
       } else if (outcome in FAILURE_REASONS_BY_OUTCOME) {
         failTurn({ speaker, recording }, FAILURE_REASONS_BY_OUTCOME[outcome]);
       } else {
-        await translateRecording({ speaker, recording, isRetry: false }, signal);
+        await translateRecording({ speaker, recording, isRetry: false }, run);
       }
     },
 
     /** @param {import('./conversationStore').FailedTurn} failedTurn */
     async rerunTurn({ id, speaker, recording }) {
-      const signal = beginTurn();
-      store.getState().removeTurn(id);
-      store.getState().setActiveTurn({ speaker, status: 'processing' });
-      await translateRecording({ speaker, recording, isRetry: true }, signal);
+      const run = beginTurn();
+      store.getState().setActiveTurn({ speaker, status: 'processing', retriedTurnId: id });
+      await translateRecording({ speaker, recording, isRetry: true }, run);
     },
 
     /** Frees the talk buttons at once; the aborted run changes no state afterwards. */

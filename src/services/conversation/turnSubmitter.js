@@ -56,16 +56,18 @@ export function createTurnSubmitter(dependencies) {
       if (!networkStore.getState().isOnline) return { failureReason: 'offline' };
 
       const turnId = adapters.createUuid();
-      const offline = new AbortController();
+      const offlineController = new AbortController();
       const unsubscribe = networkStore.subscribe(({ isOnline }) => {
-        if (!isOnline) offline.abort();
+        if (!isOnline) offlineController.abort();
       });
       try {
-        const uploadSignal = AbortSignal.any([signal, offline.signal]);
+        const uploadSignal = AbortSignal.any([signal, offlineController.signal]);
         return { turn: await uploadRecording(turnId, submission, uploadSignal) };
       } catch (error) {
         cancelQueue.cancelAttempt(turnId);
-        return { failureReason: offline.signal.aborted ? 'offline' : getFailureReason(error) };
+        return {
+          failureReason: offlineController.signal.aborted ? 'offline' : getFailureReason(error),
+        };
       } finally {
         unsubscribe();
       }

@@ -4,10 +4,10 @@ import { advanceTime, startTestConversation } from '../../../test/startTestConve
 import { OWNER, PARTNER } from '../../utils/speakers';
 
 async function startWithFailedTurn() {
-  const phone = await startTestConversation();
-  phone.routes['POST /turn'].mockRejectedValueOnce(new Error('connection reset'));
-  await phone.speakSentence();
-  return phone;
+  const fixture = await startTestConversation();
+  fixture.routes['POST /turn'].mockRejectedValueOnce(new Error('connection reset'));
+  await fixture.speakSentence();
+  return fixture;
 }
 
 it('sends the earlier turns as context', async () => {
@@ -135,14 +135,31 @@ describe('Retry', () => {
     expect(routes['POST /turn']).toHaveBeenCalledTimes(2);
   });
 
-  it('waits one more second for each 20 kB', async () => {
+  it('can be repeated after Cancel', async () => {
+    const { conversation, routes, getLastTurn, getState } = await startWithFailedTurn();
+    holdNextCall(routes['POST /turn']);
+    conversation.retryTurn(getLastTurn());
+    await advanceTime();
+    conversation.cancelTurn();
+    await advanceTime();
+
+    conversation.retryTurn(getLastTurn());
+    await advanceTime();
+
+    expect(getState().turns).toMatchObject([{ status: 'done' }]);
+  });
+
+  it.each([
+    [24_900, true],
+    [25_000, false],
+  ])('of 200 kB, after %i ms, is waiting: %s', async (elapsedMs, isWaiting) => {
     const { adapters, conversation, routes, getLastTurn, getState } = await startWithFailedTurn();
     adapters.recorder.createUploadPart.mockResolvedValueOnce(new Blob([new Uint8Array(200_000)]));
     holdNextCall(routes['POST /turn']);
 
     conversation.retryTurn(getLastTurn());
-    await advanceTime(24_900);
+    await advanceTime(elapsedMs);
 
-    expect(getState().activeTurn.status).toBe('processing');
+    expect(getState().activeTurn !== null).toBe(isWaiting);
   });
 });
