@@ -1,6 +1,8 @@
 const deviceTestPattern = '<rootDir>/src/device/**/*.test.js';
 
 module.exports = {
+  // A screen's first render transforms React Native's lazily required modules.
+  testTimeout: 60_000,
   projects: [
     {
       displayName: 'app',

@@ -14,12 +14,12 @@ const Stack = createNativeStackNavigator();
 const INITIAL_STATE = { routes: [{ name: 'Home' }, { name: 'Conversation' }] };
 
 async function renderConversation(settings) {
-  const phone = await startTestConversation(settings);
-  await phone.speakSentence();
+  const fixture = await startTestConversation(settings);
+  await fixture.speakSentence();
   const navigation = createNavigationContainerRef();
   render(
     <I18nextProvider i18n={createI18n([])}>
-      <ServicesContext value={phone.services}>
+      <ServicesContext value={fixture.services}>
         <NavigationContainer ref={navigation} initialState={INITIAL_STATE}>
           <Stack.Navigator>
             <Stack.Screen name="Home" component={View} />
@@ -31,7 +31,7 @@ async function renderConversation(settings) {
     </I18nextProvider>,
   );
   await act(advanceTime);
-  return { ...phone, navigation };
+  return { ...fixture, navigation };
 }
 
 describe('rendering', () => {
@@ -94,6 +94,41 @@ it('starts recording when a screen reader activates the talk button', async () =
   await act(async () => fireEvent.press(talkButton));
 
   expect(talkButton).toHaveAccessibleName('Listening');
+});
+
+describe('a held talk button', () => {
+  async function holdTalkButton() {
+    const fixture = await renderConversation();
+    const talkButton = within(screen.getByTestId('owner-pane')).getByTestId('talk-button');
+    await act(async () => fireEvent(talkButton, 'pressIn'));
+    await act(() => fixture.emitSpeech(2000));
+    return { ...fixture, talkButton };
+  }
+
+  it('closes the turn when the finger lifts', async () => {
+    const { adapters, talkButton } = await holdTalkButton();
+
+    await act(async () => fireEvent.press(talkButton));
+    await act(advanceTime);
+
+    expect(adapters.recorder.finishRecording).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not close the turn when the system cancels the touch', async () => {
+    const { talkButton } = await holdTalkButton();
+
+    await act(async () => fireEvent(talkButton, 'pressOut'));
+
+    expect(talkButton).toHaveAccessibleName('Listening');
+  });
+});
+
+it('hides the replay buttons in text-only mode', async () => {
+  await renderConversation();
+
+  await act(async () => fireEvent.press(screen.getByRole('switch')));
+
+  expect(screen.queryAllByRole('button', { name: 'Play again' })).toEqual([]);
 });
 
 it('keeps the screen awake', async () => {

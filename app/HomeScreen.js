@@ -39,7 +39,12 @@ export function HomeScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      {/* The picker's list is a child of this view, which would take its first tap to close the keyboard. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <HomeHeader />
         <LanguagePairCard partnerPickerRef={partnerPickerRef} />
         <SegmentedControl

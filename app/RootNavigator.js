@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ModalLayout } from '../src/components/common/ModalLayout';
 import { useSettingsStore } from '../src/hooks/useStores';
 import { useColors } from '../src/theme/PaletteContext';
 import { BuyTimeScreen } from './BuyTimeScreen';
@@ -41,7 +42,7 @@ export function RootNavigator() {
         />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="ConversationDetail" component={ConversationDetailScreen} />
-        <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Group screenOptions={MODAL_OPTIONS} screenLayout={ModalLayout}>
           <Stack.Screen name="ConsentReview" component={ConsentScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Languages" component={LanguagesScreen} />

@@ -19,6 +19,8 @@ export function createBrowserAdapters() {
     openSocket: (url, installId) => new WebSocket(url, `install-id.${installId}`),
     system: {
       ...deviceAdapters.system,
+      // A browser cannot detect a screen reader, and react-native-web always reports one.
+      getIsScreenReaderOn: async () => localStorage.getItem('screenReader') === 'on',
       openSettings: () => alert('Allow the microphone in the site settings of your browser.'),
       shareText: async (text) => alert(text),
     },

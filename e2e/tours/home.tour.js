@@ -1,6 +1,9 @@
 import { selectLanguage } from '../support/homeActions';
 import { expect, test } from './tourFixtures';
 
+// The dropdown library accepts no name for its dialog. Screen readers get another list instead.
+const DROPDOWN_INSPECTION = { disabledRuleIds: ['aria-dialog-name'] };
+
 test('Consent', async ({ page, phone, ui, inspectState }) => {
   await phone.launchApp();
   await expect(ui.getButton('consent.agree')).toBeVisible();
@@ -40,13 +43,26 @@ test('Home', async ({ page, phone, account, ui, inspectState }) => {
 test('Language picker', async ({ page, ui, inspectState }) => {
   await ui.openHome();
   await page.getByRole('button', { name: `${ui.t('home.theySpeak')}:` }).click();
-  await inspectState('picker');
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await inspectState('picker', DROPDOWN_INSPECTION);
 
   await page.getByRole('searchbox').fill('port');
-  await inspectState('picker-search');
+  await inspectState('picker-search', DROPDOWN_INSPECTION);
 
   await page.getByRole('searchbox').fill('Klingon');
-  await inspectState('picker-no-match');
+  await inspectState('picker-no-match', DROPDOWN_INSPECTION);
+});
+
+test('Language picker with a screen reader', async ({ page, ui, inspectState }) => {
+  await ui.openHome();
+  await page.evaluate(() => localStorage.setItem('screenReader', 'on'));
+  const field = page.getByRole('button', { name: `${ui.t('home.theySpeak')}:` });
+  await field.click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await inspectState('picker-screen-reader');
+
+  await page.getByRole('radio', { name: ui.t('languages.da') }).click();
+  await expect(field).toContainText(ui.t('languages.da'));
 });
 
 test('Home without the server', async ({ page, phone, ui, inspectState }) => {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { createInstance } from 'i18next';
 import { locatePanes } from '../support/conversationActions';
 import { expect, test as baseTest } from '../support/fixtures';
@@ -68,14 +68,17 @@ export const test = baseTest.extend({
   inspectState: async ({ page, inspection, fontScale }, provide, testInfo) => {
     if (fontScale !== 1) await page.addInitScript(scaleText, fontScale);
 
-    await provide(async (stateName) => {
+    await provide(async (stateName, { disabledRuleIds = [] } = {}) => {
       await page.evaluate(waitForEntranceAnimations);
       if (inspection === 'screenshot') {
         const directory = path.join(ROOT_DIRECTORY, 'screenshots', testInfo.project.name);
         await page.screenshot({ path: path.join(directory, `${stateName}.png`) });
         return;
       }
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .disableRules(disabledRuleIds)
+        .analyze();
       const seriousViolations = violations
         .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
         .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));

@@ -34,6 +34,7 @@ export const system = {
     const updateWakeLock = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
     updateWakeLock(KEEP_AWAKE_TAG).catch(ignoreError);
   },
+  getIsScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),
   announce: (text) => AccessibilityInfo.announceForAccessibility(text),
   hideSplashScreen: () => SplashScreen.hide(),
 };

@@ -107,6 +107,7 @@
  * @property {(text: string) => Promise<void>} copyText
  * @property {(kind: 'recordingStart' | 'recordingEnd' | 'selection' | 'success') => void} playHaptic
  * @property {(isEnabled: boolean) => void} setKeepAwake
+ * @property {() => Promise<boolean>} getIsScreenReaderOn
  * @property {(text: string) => void} announce Speaks `text` through the screen reader.
  * @property {() => void} hideSplashScreen
  */

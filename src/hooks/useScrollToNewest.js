@@ -4,8 +4,9 @@ import { useCallback, useEffect, useRef } from 'react';
  * Keeps a list's newest row in view. A row taller than the viewport shows its beginning. After
  * the reader drags the list, it stays where it is until the next row arrives.
  * @param {string|undefined} newestRowId
+ * @param {(isDragging: boolean) => void} onDragChange
  */
-export function useScrollToNewest(newestRowId) {
+export function useScrollToNewest(newestRowId, onDragChange) {
   const scrollViewRef = useRef(null);
   const metrics = useRef({
     contentHeight: 0,
@@ -46,7 +47,9 @@ export function useScrollToNewest(newestRowId) {
     },
     onScrollBeginDrag() {
       metrics.current.followedRowId = null;
+      onDragChange(true);
     },
+    onScrollEndDrag: () => onDragChange(false),
   };
   return { scrollViewProps, setRowHeight };
 }

@@ -5,23 +5,28 @@ import { startAppLifecycle } from '../services/appLifecycle';
 import { createServices } from '../services/createServices';
 import { fontAssets } from '../theme/fonts';
 
+async function loadApp(adapters) {
+  try {
+    const [services] = await Promise.all([createServices(adapters), loadAsync(fontAssets)]);
+    return { services };
+  } catch (error) {
+    console.error('Startup failed', error);
+    return { error };
+  }
+}
+
 /**
  * Loads the fonts and the services behind the splash screen, then starts the app lifecycle.
  * @param {import('../device/types').Adapters} adapters
  */
 export function useStartup(adapters) {
   const [result, setResult] = useState(null);
-  const [attemptCount, setAttemptCount] = useState(1);
+  // Held in state, because Fast Refresh reruns effects and the database must open only once.
+  const [startup, setStartup] = useState(() => loadApp(adapters));
 
   useEffect(() => {
-    Promise.all([createServices(adapters), loadAsync(fontAssets)]).then(
-      ([services]) => setResult({ services }),
-      (error) => {
-        console.error(`Startup attempt ${attemptCount} failed`, error);
-        setResult({ error });
-      },
-    );
-  }, [adapters, attemptCount]);
+    startup.then(setResult);
+  }, [startup]);
 
   useEffect(() => {
     if (result) adapters.system.hideSplashScreen();
@@ -30,7 +35,7 @@ export function useStartup(adapters) {
 
   function retryStartup() {
     setResult(null);
-    setAttemptCount(attemptCount + 1);
+    setStartup(loadApp(adapters));
   }
 
   return { services: result?.services, hasFailed: Boolean(result?.error), retryStartup };

@@ -21,3 +21,7 @@ export function useConversationStore(selector) {
 export function useIsOnline() {
   return useStore(useServices().networkStore, (state) => state.isOnline);
 }
+
+export function useIsVoiceOn() {
+  return useSettingsStore((settings) => settings.outputMode === 'voice_text');
+}

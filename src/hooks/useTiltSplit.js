@@ -33,5 +33,11 @@ export function useTiltSplit() {
     onTouchEnd: (event) => tiltSplit.setIsTouched(event.nativeEvent.touches.length > 0),
     onTouchCancel: () => tiltSplit.setIsTouched(false),
   };
-  return { partnerShare, animatedPartnerShare, touchHandlers };
+  // Android cancels a touch once it scrolls, so a list reports its drag through `setIsTouched`.
+  return {
+    partnerShare,
+    animatedPartnerShare,
+    touchHandlers,
+    setIsTouched: tiltSplit.setIsTouched,
+  };
 }

@@ -6,6 +6,7 @@ export function createTestSystem() {
     copyText: jest.fn(async () => {}),
     playHaptic: jest.fn(),
     setKeepAwake: jest.fn(),
+    getIsScreenReaderOn: jest.fn(async () => false),
     announce: jest.fn(),
     hideSplashScreen: jest.fn(),
   };

@@ -25,7 +25,6 @@ export function Banner({ icon, message, tone = 'warning', textProps, style }) {
     <View
       accessible
       role="alert"
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon} size={18} color={foreground} />

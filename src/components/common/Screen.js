@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { contentColumnStyle } from '../../theme/layout';
 import { useColors } from '../../theme/PaletteContext';
+import { HasDimmedStatusBarContext } from './ModalLayout';
 import { ToastHost } from './ToastHost';
 
 /**
@@ -17,10 +19,11 @@ import { ToastHost } from './ToastHost';
 export function Screen({ isFullBleed = false, children }) {
   const colors = useColors();
   const isFocused = useIsFocused();
+  const hasDarkTopEdge = useContext(HasDimmedStatusBarContext) || isFullBleed;
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      {isFocused && <StatusBar style={isFullBleed ? 'light' : 'auto'} />}
+      {isFocused && <StatusBar style={hasDarkTopEdge ? 'light' : 'auto'} />}
       {isFullBleed ? (
         children
       ) : (

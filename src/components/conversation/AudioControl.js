@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useConversationStore } from '../../hooks/useStores';
@@ -20,7 +20,11 @@ export function AudioControl({ turn, background = null }) {
   const isPlaying = useConversationStore((state) => state.playingTurnId === turn.id);
 
   if (turn.audioState === 'loading') {
-    return <ActivityIndicator aria-label={t('bubble.audioLoading')} color={colors.textMuted} />;
+    return (
+      <View accessible role="progressbar" aria-label={t('bubble.audioLoading')}>
+        <ActivityIndicator aria-hidden color={colors.textMuted} />
+      </View>
+    );
   }
   if (turn.audioState === 'unavailable') {
     return <Icon name="volume-x" color="textMuted" />;

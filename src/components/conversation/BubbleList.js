@@ -35,30 +35,33 @@ const TurnRow = memo(function TurnRow({ turn, onHeightChange, ...bubbleProps }) 
 
 /**
  * The turns in one reader's language, newest at the bottom. Only its speaker sees a failed turn.
- * @param {{reader: import('../../utils/speakers').Speaker}} props
+ * @param {object} props
+ * @param {import('../../utils/speakers').Speaker} props.reader
+ * @param {(isDragging: boolean) => void} props.onDragChange
  */
-export const BubbleList = memo(function BubbleList({ reader }) {
+export const BubbleList = memo(function BubbleList({ reader, onDragChange }) {
   const turns = useConversationStore((state) => state.turns);
   const pendingSpeaker = useConversationStore(({ activeTurn }) =>
     activeTurn?.status === 'processing' ? activeTurn.speaker : null,
   );
-  const isInviting = useConversationStore(
+  const retriedTurnId = useConversationStore((state) => state.activeTurn?.retriedTurnId);
+  const isInvitationVisible = useConversationStore(
     (state) => reader === PARTNER && !state.conversation.invitationShown,
   );
 
   const translations = turns.filter((turn) => turn.speaker !== reader && turn.status === 'done');
   const latestTranslation = translations.at(-1);
   const visibleTurns = turns.filter((turn) => {
-    if (turn.speaker === reader) return true;
-    return isInviting ? turn === latestTranslation : turn.status === 'done';
+    if (turn.speaker === reader) return turn.id !== retriedTurnId;
+    return isInvitationVisible ? turn === latestTranslation : turn.status === 'done';
   });
   const newestRowId = pendingSpeaker ? PENDING_ROW_ID : visibleTurns.at(-1)?.id;
   const isEmpty = newestRowId === undefined;
-  const { scrollViewProps, setRowHeight } = useScrollToNewest(newestRowId);
+  const { scrollViewProps, setRowHeight } = useScrollToNewest(newestRowId, onDragChange);
 
   return (
     <ScrollView testID="bubble-list" contentContainerStyle={styles.content} {...scrollViewProps}>
-      {isInviting && <PaneIntroduction kind="invitation" isCondensed={!isEmpty} />}
+      {isInvitationVisible && <PaneIntroduction kind="invitation" isCondensed={!isEmpty} />}
       {reader === OWNER && isEmpty && <PaneIntroduction kind="guide" isCondensed />}
       {visibleTurns.map((turn) => (
         <TurnRow
@@ -66,7 +69,7 @@ export const BubbleList = memo(function BubbleList({ reader }) {
           turn={turn}
           reader={reader}
           isLatestTranslation={turn === latestTranslation}
-          hasAccuracyHint={isInviting || turn === translations[0]}
+          hasAccuracyHint={isInvitationVisible || turn === translations[0]}
           onHeightChange={setRowHeight}
         />
       ))}

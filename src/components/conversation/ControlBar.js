@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
-import { useAccountStore, useSettingsStore } from '../../hooks/useStores';
+import { useAccountStore, useIsVoiceOn } from '../../hooks/useStores';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
 import { pressedStyle, radii } from '../../theme/layout';
 import { useColors } from '../../theme/PaletteContext';
@@ -43,7 +43,7 @@ export function ControlBar() {
   const navigation = useNavigation();
   const { conversation } = useServices();
   const balanceSec = useAccountStore((account) => account.balanceSec);
-  const isVoiceOn = useSettingsStore((settings) => settings.outputMode === 'voice_text');
+  const isVoiceOn = useIsVoiceOn();
   const isBalanceLow = getBalanceLevel(balanceSec) !== 'sufficient';
   const separator = <View style={[styles.separator, { backgroundColor: colors.border }]} />;
 
@@ -68,6 +68,7 @@ export function ControlBar() {
       {separator}
       <ControlBarButton
         role="switch"
+        aria-label={t('controls.voiceOn')}
         aria-checked={isVoiceOn}
         label={isVoiceOn ? t('controls.voiceOn') : t('controls.voiceOff')}
         onPress={() => conversation.setOutputMode(isVoiceOn ? 'text' : 'voice_text')}

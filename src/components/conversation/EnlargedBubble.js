@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
+import { useIsVoiceOn } from '../../hooks/useStores';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
 import { radii } from '../../theme/layout';
 import { getTextForReader } from '../../utils/speakers';
@@ -24,6 +25,7 @@ export function EnlargedBubble({ turn, reader }) {
   const isCompact = useIsCompactPane();
   const { adapters, conversation } = useServices();
   const [isCopied, setIsCopied] = useState(false);
+  const canReplay = useIsVoiceOn() && turn.audioState === 'ready';
   const text = getTextForReader(turn, reader);
 
   async function copyText() {
@@ -39,7 +41,7 @@ export function EnlargedBubble({ turn, reader }) {
         <TurnCaption turn={turn} hasAccuracyHint={turn.speaker !== reader} />
       </ScrollView>
       <View style={styles.actions}>
-        {turn.audioState === 'ready' && (
+        {canReplay && (
           <>
             <AudioControl turn={turn} background="surfaceVariant" />
             <Button

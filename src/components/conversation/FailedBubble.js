@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useConversationStore, useIsOnline } from '../../hooks/useStores';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
@@ -13,14 +13,11 @@ import { getBubbleStyle } from './bubbleStyle';
 export function FailedBubble({ turn }) {
   const t = usePaneTranslation();
   const colors = useColors();
-  const { adapters, conversation } = useServices();
+  const { conversation } = useServices();
   const isOnline = useIsOnline();
   const hasActiveTurn = useConversationStore((state) => state.activeTurn !== null);
   const message = t(`failure.${turn.failureReason}`);
-
-  useEffect(() => {
-    adapters.system.announce(message);
-  }, [adapters, message]);
+  useAnnouncement(message);
 
   return (
     <View

@@ -13,19 +13,23 @@ export function LevelPulse() {
   const colors = useColors();
   const level = useInputLevel();
   const isMotionReduced = useReducedMotion();
-  const size = useAnimatedStyle(() => {
+  const scaleStyle = useAnimatedStyle(() => {
     const growth = isMotionReduced ? 0 : level.get();
     return { transform: [{ scaleX: 1 + growth * 0.035 }, { scaleY: 1 + growth * 0.15 }] };
   });
-  return <Animated.View style={[styles.pulse, { backgroundColor: colors.recording }, size]} />;
+  return (
+    <Animated.View style={[styles.pulse, { backgroundColor: colors.recording }, scaleStyle]} />
+  );
 }
 
 function LevelBar({ level, gain }) {
   const colors = useColors();
-  const size = useAnimatedStyle(() => ({
+  const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scaleY: MIN_BAR_SCALE + (1 - MIN_BAR_SCALE) * gain * level.get() }],
   }));
-  return <Animated.View style={[styles.bar, { backgroundColor: colors.onRecording }, size]} />;
+  return (
+    <Animated.View style={[styles.bar, { backgroundColor: colors.onRecording }, scaleStyle]} />
+  );
 }
 
 export function LevelBars() {

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAccountStore, useConversationStore, useIsOnline } from '../../hooks/useStores';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
 import { getBalanceLevel } from '../../utils/balanceLevel';
@@ -14,6 +15,8 @@ const APPEARANCE_BY_KIND = {
   balanceCap: { icon: 'clock', tone: 'warning' },
   lowBalance: { icon: 'clock', tone: 'warning' },
 };
+// The others appear during a recording, which would capture the screen reader's voice.
+const ANNOUNCED_KINDS = ['offline', 'nothingHeard', 'microphoneFailed', 'lowBalance'];
 
 /**
  * The one most urgent message for a reader, above their talk button.
@@ -34,12 +37,14 @@ export function PaneNotice({ reader }) {
   if (!isOnline) kind = 'offline';
   else if (turnNoticeKind) kind = turnNoticeKind;
   else if (isBalanceLow && reader === OWNER && !isCompact) kind = 'lowBalance';
+  const message = kind && t(`notice.${kind}`);
+  useAnnouncement(ANNOUNCED_KINDS.includes(kind) ? message : null);
   if (!kind) return null;
 
   return (
     <Banner
       {...APPEARANCE_BY_KIND[kind]}
-      message={t(`notice.${kind}`)}
+      message={message}
       textProps={{ maxFontSizeMultiplier: CONTROL_MAX_FONT_SCALE }}
       style={isCompact && { paddingVertical: 6 }}
     />

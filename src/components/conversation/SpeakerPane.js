@@ -18,8 +18,9 @@ import { WaitRequest } from './WaitRequest';
  * @param {object} props
  * @param {import('../../utils/speakers').Speaker} props.reader
  * @param {number} props.edgeInset The safe-area inset at the reader's edge.
+ * @param {(isDragging: boolean) => void} props.onDragChange For the bubble list.
  */
-export const SpeakerPane = memo(function SpeakerPane({ reader, edgeInset }) {
+export const SpeakerPane = memo(function SpeakerPane({ reader, edgeInset, onDragChange }) {
   const colors = useColors();
   const isBuyPromptVisible = useConversationStore((state) => state.isBuyPromptVisible);
   const enlargedTurn = useConversationStore((state) =>
@@ -41,7 +42,7 @@ export const SpeakerPane = memo(function SpeakerPane({ reader, edgeInset }) {
       <View style={styles.column}>
         {/* Stays mounted under an overlay, so that a long list is not rendered again. */}
         <View style={[styles.content, overlay && styles.hidden]}>
-          <BubbleList reader={reader} />
+          <BubbleList reader={reader} onDragChange={onDragChange} />
           <PaneNotice reader={reader} />
           <TalkControls reader={reader} />
         </View>

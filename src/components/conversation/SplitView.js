@@ -15,17 +15,19 @@ const MIN_REGULAR_PANE_HEIGHT = 236;
 export function SplitView() {
   const { height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const { partnerShare, animatedPartnerShare, touchHandlers } = useTiltSplit();
-  const partnerSize = useAnimatedStyle(() => ({ height: height * animatedPartnerShare.get() }));
+  const { partnerShare, animatedPartnerShare, touchHandlers, setIsTouched } = useTiltSplit();
+  const partnerHeightStyle = useAnimatedStyle(() => ({
+    height: height * animatedPartnerShare.get(),
+  }));
   const isCompact = (share, inset) => height * share - inset < MIN_REGULAR_PANE_HEIGHT;
 
   return (
     <View style={styles.split} {...touchHandlers}>
-      <Animated.View style={partnerSize}>
+      <Animated.View style={partnerHeightStyle}>
         <View style={styles.rotated}>
           <ReaderProvider reader={PARTNER}>
             <CompactPaneContext value={isCompact(partnerShare, insets.top)}>
-              <SpeakerPane reader={PARTNER} edgeInset={insets.top} />
+              <SpeakerPane reader={PARTNER} edgeInset={insets.top} onDragChange={setIsTouched} />
             </CompactPaneContext>
           </ReaderProvider>
         </View>
@@ -33,7 +35,7 @@ export function SplitView() {
       <ReaderProvider reader={OWNER}>
         <ControlBar />
         <CompactPaneContext value={isCompact(1 - partnerShare, insets.bottom)}>
-          <SpeakerPane reader={OWNER} edgeInset={insets.bottom} />
+          <SpeakerPane reader={OWNER} edgeInset={insets.bottom} onDragChange={setIsTouched} />
         </CompactPaneContext>
       </ReaderProvider>
     </View>

@@ -9,6 +9,9 @@ import { Icon } from '../common/Icon';
 import { LevelBars, LevelPulse } from './InputLevel';
 import { CONTROL_MAX_FONT_SCALE, useIsCompactPane } from './PaneContext';
 
+// Covers the screen: a finger that drifts off the button and back must not count as a new press.
+const PRESS_RETENTION_OFFSET = 2000;
+
 const PRIMARY = { background: 'primary', foreground: 'onPrimary', isEnabled: true };
 const RECORDING = { background: 'recording', foreground: 'onRecording', isEnabled: true };
 const PROCESSING = { background: 'processing', foreground: 'onProcessing', isEnabled: false };
@@ -42,9 +45,11 @@ export function TalkButton({ state, onPress, onRelease }) {
     onPress();
   }
 
-  // A screen reader activates the button without a press-in.
+  // Not onPressOut, which also fires when a lock or a call cancels the touch, and would send the turn.
   function handleActivation() {
-    if (!hasPressedIn.current) onPress();
+    if (hasPressedIn.current) onRelease();
+    // A screen reader activates the button without a press-in.
+    else onPress();
     hasPressedIn.current = false;
   }
 
@@ -58,7 +63,8 @@ export function TalkButton({ state, onPress, onRelease }) {
         aria-busy={state === 'preparing' || state === 'processing'}
         disabled={!isEnabled}
         onPressIn={handlePressIn}
-        onPressOut={onRelease}
+        pressRetentionOffset={PRESS_RETENTION_OFFSET}
+        onTouchCancel={() => (hasPressedIn.current = false)}
         onPress={handleActivation}
         style={({ pressed }) => [
           styles.button,

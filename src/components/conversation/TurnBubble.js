@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
+import { useIsVoiceOn } from '../../hooks/useStores';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
 import { MIN_TOUCH_SIZE, pressedStyle } from '../../theme/layout';
 import { useColors } from '../../theme/PaletteContext';
@@ -29,7 +30,7 @@ export function TurnBubble({ turn, reader, isLatestTranslation, hasAccuracyHint 
   const colors = useColors();
   const { conversation } = useServices();
   const BubbleText = isLatestTranslation ? LatestTranslationText : AppText;
-  const hasAudioControl = turn.audioState !== 'none';
+  const hasAudioControl = useIsVoiceOn() && turn.audioState !== 'none';
 
   return (
     <View testID="turn-bubble" style={getBubbleStyle(turn.speaker === reader, colors)}>

@@ -19,7 +19,7 @@ export function LanguageField({ label, code, isPartner, onPress }) {
   const { t } = useTranslation();
   const ownerPalette = useColors();
   const palette = isPartner ? partnerPalette : ownerPalette;
-  const restingColor = isPartner ? palette.background : palette.surface;
+  const idleColor = isPartner ? palette.background : palette.surface;
   const name = t(`languages.${code}`);
   const { nativeName, ttsAvailable } = getLanguage(code);
 
@@ -31,7 +31,7 @@ export function LanguageField({ label, code, isPartner, onPress }) {
         onPress={onPress}
         style={({ pressed }) => [
           styles.field,
-          { backgroundColor: pressed ? palette.surfaceVariant : restingColor },
+          { backgroundColor: pressed ? palette.surfaceVariant : idleColor },
         ]}
       >
         <AppText variant="caption" color="textMuted">

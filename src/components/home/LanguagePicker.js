@@ -1,24 +1,12 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLanguageOptions } from '../../hooks/useLanguageOptions';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radii, SCREEN_MARGIN } from '../../theme/layout';
-import { useColors } from '../../theme/PaletteContext';
-import { LANGUAGES } from '../../utils/languages';
-import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
-import { IconButton } from '../common/IconButton';
-import { SearchField } from '../common/SearchField';
+import { useServices } from '../../hooks/useServices';
+import { LanguageDropdown } from './LanguageDropdown';
 import { LanguageField } from './LanguageField';
-import { LanguageOption } from './LanguageOption';
-
-// With the dropdown's own 20 pt, this aligns the list with the top of the language card.
-const LIST_MARGIN = 52;
+import { ScreenReaderLanguageList } from './ScreenReaderLanguageList';
 
 /**
- * A language field and its searchable list.
+ * A language field and the list that it opens.
  * @param {object} props
  * @param {string} props.label
  * @param {string} props.value A language code.
@@ -27,81 +15,24 @@ const LIST_MARGIN = 52;
  * @param {import('react').Ref<{open: () => void}>} [props.ref]
  */
 export function LanguagePicker({ label, value, onChange, isPartner = false, ref }) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { system } = useServices().adapters;
   const dropdownRef = useRef(null);
-  const [searchText, setSearchText] = useState('');
-  const options = useLanguageOptions(value, searchText);
+  const [isScreenReaderListOpen, setIsScreenReaderListOpen] = useState(false);
+  const listProps = { label, value, onChange };
 
-  const openList = () => dropdownRef.current.open();
+  async function openList() {
+    if (await system.getIsScreenReaderOn()) setIsScreenReaderListOpen(true);
+    else dropdownRef.current.open();
+  }
   useImperativeHandle(ref, () => ({ open: openList }));
-
-  const listFrame = {
-    width: Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN,
-    marginTop: insets.top + LIST_MARGIN,
-    marginBottom: insets.bottom + MIN_TOUCH_SIZE,
-    backgroundColor: colors.surface,
-  };
-  const searchBar = (
-    <View style={styles.searchBar}>
-      <SearchField
-        label={t('picker.search', { total: LANGUAGES.length })}
-        value={searchText}
-        onChange={setSearchText}
-        style={styles.searchField}
-      />
-      <IconButton icon="x" label={t('common.close')} onPress={() => dropdownRef.current.close()} />
-    </View>
-  );
-  const noMatch = (
-    <EmptyPlaceholder
-      icon="globe"
-      title={t('picker.noMatchTitle')}
-      message={t('picker.noMatchBody')}
-    />
-  );
 
   return (
     <>
       <LanguageField label={label} code={value} isPartner={isPartner} onPress={openList} />
-      {/* The dropdown's own field has no role or pressed state, so only its list is shown. */}
-      <View aria-hidden style={styles.hiddenField}>
-        <Dropdown
-          ref={dropdownRef}
-          mode="modal"
-          dropdownPosition="bottom"
-          search
-          autoScroll={false}
-          data={options}
-          valueField="code"
-          labelField="code"
-          itemAccessibilityLabelField="accessibilityLabel"
-          accessibilityLabel={label}
-          backgroundColor={colors.scrim}
-          activeColor={colors.surfaceVariant}
-          containerStyle={[styles.list, listFrame]}
-          value={value}
-          flatListProps={{
-            accessibilityLabel: label,
-            ListEmptyComponent: noMatch,
-            initialNumToRender: LANGUAGES.length,
-            keyboardDismissMode: 'on-drag',
-          }}
-          renderInputSearch={() => searchBar}
-          renderItem={(option) => <LanguageOption option={option} />}
-          onChange={(option) => onChange(option.code)}
-          onFocus={() => setSearchText('')}
-        />
-      </View>
+      <LanguageDropdown dropdownRef={dropdownRef} {...listProps} />
+      {isScreenReaderListOpen && (
+        <ScreenReaderLanguageList onClose={() => setIsScreenReaderListOpen(false)} {...listProps} />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  hiddenField: { position: 'absolute', top: 0, width: '100%', height: 0, overflow: 'hidden' },
-  list: { flex: 1, borderWidth: 0, borderRadius: radii.panel, overflow: 'hidden' },
-  searchBar: { flexDirection: 'row', alignItems: 'center', gap: 4, padding: 16, paddingRight: 8 },
-  searchField: { flex: 1 },
-});
