@@ -2,6 +2,7 @@ import { createPhone } from './support/createPhone';
 import { test as baseTest, expect } from './support/fixtures';
 import { getButton, openHome } from './support/homeActions';
 import { buyPack, openBuyTime, openSettingsScreen } from './support/purchaseActions';
+import { scaleText } from './tours/scaleText';
 
 const test = baseTest.extend({
   thirdPhone: async ({ browser, request, safeAreaInsets }, provide) => {
@@ -80,6 +81,22 @@ test('the old phone gets a new code once its code has moved', async ({
   await expect(page.getByTestId('recovery-code')).not.toHaveText(recoveryCode.replaceAll('-', ''));
 });
 
+test('the old phone offers a code again when it buys time after its code has moved', async ({
+  phone,
+  page,
+  secondPhone,
+}) => {
+  await restoreOnNewInstall(secondPhone, await buyTimeAndCopyCode(phone));
+  await expectRestoredBalance(secondPhone, '30 min 0 s');
+  await phone.relaunchApp();
+
+  await getButton(page, 'Buy time').click();
+  await buyPack(page, 10);
+  await expect(page.getByTestId('toast')).toContainText('10 minutes added');
+
+  await expect(getButton(page, 'Save your recovery code')).toBeVisible();
+});
+
 test('the recovery code is offered after a pending purchase', async ({ phone, page }) => {
   await openBuyTime(phone);
 
@@ -104,4 +121,18 @@ test('a partly typed code is kept when Restore is closed', async ({ phone, page 
   await getButton(page, 'Restore time').click();
 
   await expect(getCodeField(page)).toHaveValue('AAAA-BB');
+});
+
+test('the whole code is visible in the field at 200 % text', async ({ phone, page }) => {
+  await page.addInitScript(scaleText, 2);
+  await openHome(phone);
+  await openSettingsScreen(page, 'Restore time');
+
+  await getCodeField(page).fill(UNKNOWN_CODE);
+
+  const overflow = await getCodeField(page).evaluate((field) => ({
+    width: field.scrollWidth - field.clientWidth,
+    height: field.scrollHeight - field.clientHeight,
+  }));
+  expect(overflow).toEqual({ width: 0, height: 0 });
 });

@@ -42,6 +42,9 @@ export function RecoveryCodeField({ value, errorMessage, onChange, onSubmit }) {
         onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        // With large text the code is wider than the field, so it wraps.
+        multiline
+        scrollEnabled={false}
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"
@@ -50,6 +53,8 @@ export function RecoveryCodeField({ value, errorMessage, onChange, onSubmit }) {
         keyboardType={KEYBOARD_TYPE}
         enterKeyHint="go"
         submitBehavior="submit"
+        // Phones prefer submitBehavior; react-native-web submits a multiline field only with this.
+        blurOnSubmit
         maxFontSizeMultiplier={textVariants.headline.maxScale}
         style={[styles.input, { borderColor, backgroundColor: colors.surface, color: colors.text }]}
       />
@@ -77,6 +82,9 @@ const styles = StyleSheet.create({
     letterSpacing: 0.5,
     minHeight: 56,
     paddingHorizontal: 16,
+    paddingVertical: 14,
+    // A phone sizes a multiline field to its text by default.
+    fieldSizing: 'content',
     borderWidth: 2,
     borderRadius: radii.banner,
     outlineWidth: 0,
