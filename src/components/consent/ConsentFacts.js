@@ -1,37 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../common/AppText';
-import { IconBadge } from '../common/IconBadge';
-
-const FACTS = [
-  { name: 'cloud', icon: 'cloud' },
-  { name: 'tell', icon: 'users' },
-  { name: 'accuracy', icon: 'alert-circle' },
-];
+import { FactList } from '../common/FactList';
 
 /** What the owner agrees to. */
 export function ConsentFacts() {
   const { t } = useTranslation();
-  return (
-    <View style={styles.facts}>
-      {FACTS.map(({ name, icon }) => (
-        <View key={name} style={styles.fact}>
-          <IconBadge icon={icon} />
-          <View style={styles.text}>
-            <AppText variant="headline">{t(`consent.${name}Title`)}</AppText>
-            <AppText variant="secondary" color="textMuted">
-              {t(`consent.${name}Body`)}
-            </AppText>
-          </View>
-        </View>
-      ))}
-    </View>
-  );
+  const facts = [
+    { icon: 'cloud', title: t('consent.cloudTitle'), body: t('consent.cloudBody') },
+    { icon: 'users', title: t('consent.tellTitle'), body: t('consent.tellBody') },
+    { icon: 'alert-circle', title: t('consent.accuracyTitle'), body: t('consent.accuracyBody') },
+  ];
+  return <FactList facts={facts} />;
 }
-
-const styles = StyleSheet.create({
-  facts: { flexGrow: 1, gap: 16 },
-  fact: { flexDirection: 'row', gap: 14 },
-  text: { flex: 1, gap: 2 },
-});

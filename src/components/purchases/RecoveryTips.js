@@ -1,36 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../common/AppText';
-import { IconBadge } from '../common/IconBadge';
-
-const TIPS = [
-  { name: 'keep', icon: 'edit-3' },
-  { name: 'use', icon: 'smartphone' },
-  { name: 'private', icon: 'lock' },
-];
+import { FactList } from '../common/FactList';
 
 export function RecoveryTips() {
   const { t } = useTranslation('purchases');
-  return (
-    <View style={styles.list}>
-      {TIPS.map(({ name, icon }) => (
-        <View key={name} accessible style={styles.tip}>
-          <IconBadge icon={icon} />
-          <View style={styles.text}>
-            <AppText variant="headline">{t(`recovery.${name}Title`)}</AppText>
-            <AppText variant="secondary" color="textMuted">
-              {t(`recovery.${name}Body`)}
-            </AppText>
-          </View>
-        </View>
-      ))}
-    </View>
-  );
+  const tips = [
+    { icon: 'edit-3', title: t('recovery.keepTitle'), body: t('recovery.keepBody') },
+    { icon: 'smartphone', title: t('recovery.useTitle'), body: t('recovery.useBody') },
+    { icon: 'lock', title: t('recovery.privateTitle'), body: t('recovery.privateBody') },
+  ];
+  return <FactList facts={tips} style={styles.list} />;
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: 20, paddingTop: 12 },
-  tip: { flexDirection: 'row', gap: 14 },
-  text: { flex: 1, gap: 2 },
+  list: { gap: 20, paddingTop: 12 },
 });
