@@ -1,5 +1,5 @@
 import { normalizeSearchText, parseSearchTerms } from './searchText';
-import { getTurnTexts } from './turnTexts';
+import { getTextForReader, OWNER, PARTNER } from './speakers';
 
 /** @typedef {{text: string, isMatch: boolean}} PreviewSegment */
 
@@ -67,8 +67,9 @@ function trimLeadingContext(text) {
  * @param {string} searchText
  * @returns {{language: string, segments: PreviewSegment[]}}
  */
-export function buildPreview(conversation, searchText) {
-  const { owner, partner } = getTurnTexts(conversation.previewTurn, conversation);
+export function buildPreview({ previewTurn, langA, langB }, searchText) {
+  const owner = { text: getTextForReader(previewTurn, OWNER), language: langA };
+  const partner = { text: getTextForReader(previewTurn, PARTNER), language: langB };
   const searchTerms = parseSearchTerms(searchText);
   if (searchTerms.length === 0) {
     return { language: owner.language, segments: [{ text: owner.text, isMatch: false }] };

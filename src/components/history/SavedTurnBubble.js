@@ -5,7 +5,7 @@ import { radii } from '../../theme/layout';
 import { PaletteContext, useColors } from '../../theme/PaletteContext';
 import { partnerPalette } from '../../theme/palettes';
 import { formatCharge } from '../../utils/durations';
-import { OWNER } from '../../utils/speakers';
+import { getTextForReader, OWNER, PARTNER } from '../../utils/speakers';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -14,13 +14,13 @@ import { IconButton } from '../common/IconButton';
  * One saved turn: the owner's language first, the partner's below it.
  * @param {object} props
  * @param {import('../../storage/conversationRepository').SavedTurn & {audioUri: string|null}} props.turn
- * @param {ReturnType<import('../../utils/turnTexts').getTurnTexts>} props.texts
+ * @param {{langA: string, langB: string}} props.conversation
  * @param {boolean} props.isPlaying
  * @param {() => void} props.onPlay
  * @param {() => void} props.onStop
  * @param {() => void} props.onCopy
  */
-export function SavedTurnBubble({ turn, texts, isPlaying, onPlay, onStop, onCopy }) {
+export function SavedTurnBubble({ turn, conversation, isPlaying, onPlay, onStop, onCopy }) {
   const { t } = useTranslation('history');
   const ownerPalette = useColors();
   const isOwner = turn.speaker === OWNER;
@@ -39,16 +39,11 @@ export function SavedTurnBubble({ turn, texts, isPlaying, onPlay, onStop, onCopy
         ]}
       >
         <View style={styles.texts}>
-          <AppText selectable variant="headline" language={texts.owner.language}>
-            {texts.owner.text}
+          <AppText selectable variant="headline" language={conversation.langA}>
+            {getTextForReader(turn, OWNER)}
           </AppText>
-          <AppText
-            selectable
-            color="textMuted"
-            language={texts.partner.language}
-            variant="secondary"
-          >
-            {texts.partner.text}
+          <AppText selectable color="textMuted" language={conversation.langB} variant="secondary">
+            {getTextForReader(turn, PARTNER)}
           </AppText>
           {turn.isCutOff && (
             <View style={styles.cutOffNote}>

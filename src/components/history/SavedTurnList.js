@@ -6,7 +6,6 @@ import { useHistoryFormatters } from '../../hooks/useHistoryFormatters';
 import { useTextActions } from '../../hooks/useTextActions';
 import { SCREEN_MARGIN } from '../../theme/layout';
 import { formatCharge } from '../../utils/durations';
-import { getTurnTexts } from '../../utils/turnTexts';
 import { AppText } from '../common/AppText';
 import { SavedTurnBubble } from './SavedTurnBubble';
 
@@ -26,7 +25,7 @@ export function SavedTurnList({ conversation }) {
     return (
       <SavedTurnBubble
         turn={turn}
-        texts={getTurnTexts(turn, conversation)}
+        conversation={conversation}
         isPlaying={turn.id === playingTurnId}
         onPlay={() => playTurn(turn)}
         onStop={stopPlayback}
