@@ -41,10 +41,15 @@ test('ignores a second tap while a checkout is open', async () => {
   expect(buy).toHaveBeenCalledTimes(1);
 });
 
-test('reports a cancellation as information, not as a failure', async () => {
+test('reports a cancellation as information', async () => {
   await app.buyPack('cancelled');
 
   expect(app.getToast()).toEqual({ messageKey: 'purchases:toasts.cancelled', tone: 'info' });
+});
+
+test('does not show a cancellation as a failure', async () => {
+  await app.buyPack('cancelled');
+
   expect(selectFailureStatus(app.getPurchaseState())).toBeNull();
 });
 

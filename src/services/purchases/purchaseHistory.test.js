@@ -25,12 +25,19 @@ test('lists cached purchases newest first without the server', async () => {
   ]);
 });
 
-test('adds an earlier purchase without announcing it', async () => {
+test('adds an earlier purchase', async () => {
   const { id } = app.server.submitReceipt('fake:minutes_30:earlier:paid');
 
   await refreshHistory();
 
   expect(app.getPurchaseState().purchases).toMatchObject([{ id }]);
+});
+
+test('does not announce an earlier purchase', async () => {
+  app.server.submitReceipt('fake:minutes_30:earlier:paid');
+
+  await refreshHistory();
+
   expect(app.getToast()).toBeNull();
 });
 

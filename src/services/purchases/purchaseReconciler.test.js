@@ -86,6 +86,13 @@ describe('a purchase that awaits approval', () => {
     await jest.advanceTimersByTimeAsync(MAX_POLL_DELAY_MS);
 
     expect(app.getBalanceSec()).toBe(PACK.seconds);
+  });
+
+  test('stops showing once approved', async () => {
+    await app.billing.approvePendingPayments();
+
+    await jest.advanceTimersByTimeAsync(MAX_POLL_DELAY_MS);
+
     expect(selectWaitingStatus(app.getPurchaseState())).toBeNull();
   });
 
