@@ -17,14 +17,12 @@ import { runPendingErasures, scheduleErasure } from './textErasure';
 /** @typedef {Pick<SavedTurn, 'speaker'|'sourceText'|'translatedText'>} PreviewTurn */
 /** @typedef {ConversationHeader & {turnCount: number, previewTurn: PreviewTurn}} ConversationSummary */
 /** @typedef {{startedAt: string, id: string}} PageCursor The last conversation of a page. */
-/** @typedef {{startedBefore: string, excludedId?: string|null}} ExpiryFilter */
 
 export const PAGE_SIZE = 30;
 
 const HEADER_COLUMNS =
   'conversations.id, started_at AS startedAt, lang_a AS langA, lang_b AS langB';
 const TEXT_COLUMNS = 'speaker, source_text AS sourceText, translated_text AS translatedText';
-const EXPIRY_CONDITION = 'started_at < ? AND id IS NOT ?';
 
 function upsertConversation(connection, conversation) {
   return connection.runAsync(
@@ -172,11 +170,11 @@ export function createConversationRepository(database) {
       return row.rowCount;
     },
 
-    /** @param {ExpiryFilter} filter */
-    async countExpiredConversations({ startedBefore, excludedId = null }) {
+    /** @param {{startedBefore: string}} filter */
+    async countExpiredConversations({ startedBefore }) {
       const row = await database.getFirst(
-        `SELECT count(*) AS rowCount FROM conversations WHERE ${EXPIRY_CONDITION}`,
-        [startedBefore, excludedId],
+        'SELECT count(*) AS rowCount FROM conversations WHERE started_at < ?',
+        [startedBefore],
       );
       return row.rowCount;
     },
@@ -185,9 +183,9 @@ export function createConversationRepository(database) {
 
     deleteAllConversations: () => deleteConversationsWhere('TRUE', []),
 
-    /** @param {ExpiryFilter} filter */
+    /** @param {{startedBefore: string, excludedId?: string|null}} filter */
     deleteExpiredConversations: ({ startedBefore, excludedId = null }) =>
-      deleteConversationsWhere(EXPIRY_CONDITION, [startedBefore, excludedId]),
+      deleteConversationsWhere('started_at < ? AND id IS NOT ?', [startedBefore, excludedId]),
 
     eraseDeletedText: () => runPendingErasures(database),
   };

@@ -69,8 +69,8 @@ export function createPurchaseReconciler({ adapters, api, accountStore, store, t
     const listedIds = transactions.map(({ transactionId }) => transactionId);
     const unlistedIds = [...unansweredTransactionIds].filter((id) => !listedIds.includes(id));
 
-    const areListedSettled = await runEach(transactions, settleTransaction);
-    await runEach(unlistedIds, fetchMissedResult);
+    const areListedSettled = await processItems(transactions, settleTransaction);
+    await processItems(unlistedIds, fetchMissedResult);
     const hasUnconfirmedReceipt = unansweredTransactionIds.size > 0;
     store.setState({ hasUnconfirmedReceipt });
     return areListedSettled && !hasUnconfirmedReceipt;
@@ -97,9 +97,9 @@ export function createPurchaseReconciler({ adapters, api, accountStore, store, t
   /** @returns {Promise<boolean>} Whether nothing is left to retry or to wait for. */
   return async function reconcilePurchases() {
     await loadCache();
-    await runEach(store.getState().approvalRequests, expireApprovalRequest);
+    await processItems(store.getState().approvalRequests, expireApprovalRequest);
     // The server's job may have settled a purchase that the store no longer lists.
-    await runEach(store.getState().purchases.filter(isAwaitingCredit), pollPurchase);
+    await processItems(store.getState().purchases.filter(isAwaitingCredit), pollPurchase);
     const areTransactionsSettled = await settleStoreTransactions();
 
     const { purchases, approvalRequests } = store.getState();
@@ -110,7 +110,7 @@ export function createPurchaseReconciler({ adapters, api, accountStore, store, t
 }
 
 /** One item's failure does not stop the others. Resolves whether every operation succeeded. */
-async function runEach(items, operation) {
+async function processItems(items, operation) {
   const results = await Promise.allSettled(items.map(operation));
   return results.every(({ status }) => status === 'fulfilled');
 }
