@@ -12,8 +12,8 @@ import { PurchaseNotices } from '../src/components/purchases/PurchaseNotices';
 import { RecoveryCodeOffer } from '../src/components/purchases/RecoveryCodeOffer';
 import { scrollContentStyle } from '../src/components/purchases/scrollContentStyle';
 import { SkeletonRows } from '../src/components/purchases/SkeletonRows';
-import { useShouldOfferRecoveryCode } from '../src/hooks/useAccountRecovery';
 import { usePackCatalog, usePurchaseStore } from '../src/hooks/usePurchases';
+import { useShouldOfferRecoveryCode } from '../src/hooks/useRecoveryCode';
 
 export function BuyTimeScreen({ navigation }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { RecoveryCodePanel } from '../src/components/purchases/RecoveryCodePanel
 import { RecoveryTips } from '../src/components/purchases/RecoveryTips';
 import { scrollContentStyle } from '../src/components/purchases/scrollContentStyle';
 import { UnreachablePlaceholder } from '../src/components/purchases/UnreachablePlaceholder';
-import { useRecoveryCode } from '../src/hooks/useAccountRecovery';
+import { useRecoveryCode } from '../src/hooks/useRecoveryCode';
 
 export function RecoveryCodeScreen({ navigation }) {
   const { t } = useTranslation('purchases');

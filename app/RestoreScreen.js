@@ -9,7 +9,7 @@ import { PartnerWaitStrip } from '../src/components/conversation/PartnerWaitStri
 import { RecoveryCodeField } from '../src/components/purchases/RecoveryCodeField';
 import { RestoreHelp } from '../src/components/purchases/RestoreHelp';
 import { scrollContentStyle } from '../src/components/purchases/scrollContentStyle';
-import { useRestoreForm } from '../src/hooks/useAccountRecovery';
+import { useRestoreForm } from '../src/hooks/useRestoreForm';
 
 export function RestoreScreen({ navigation }) {
   const { t } = useTranslation('purchases');

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { splitDuration } from '../../utils/durations';
 
 const RECOVERY_CODE_KEY = 'recoveryCode';
@@ -48,6 +50,9 @@ export function createAccountRecovery({
     storedCodeQuery,
     codeOwnershipQuery: { queryKey: ['recoveryCode', 'ownership'], queryFn: checkCodeOwnership },
     currentCodeQuery: { queryKey: ['recoveryCode', 'current'], queryFn: refreshCode, gcTime: 0 },
+
+    /** The text in Restore's field, kept while the screen is closed. */
+    restoreFormStore: createStore((set) => ({ input: '', setInput: (input) => set({ input }) })),
 
     /** Moves the code's account to this install. Rejects with an ApiError. */
     async restoreAccount(recoveryCode) {

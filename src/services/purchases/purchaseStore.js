@@ -8,7 +8,9 @@ export function isAwaitingCredit({ state }) {
 }
 
 function sortNewestFirst(purchases) {
-  return [...purchases].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  return [...purchases].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
 }
 
 /** Changes apply in memory first, so that a full disk cannot stop a purchase from completing. */
@@ -29,8 +31,6 @@ export function createPurchaseStore({ purchaseRepository: repository, toastStore
     hasUnconfirmedReceipt: false,
     /** @type {string|null} `payment_failed`, or the code with which the server refused a receipt. */
     failureCode: null,
-    /** The text in Restore's field, kept while the screen is closed. */
-    restoreInput: '',
 
     /** Idempotent. */
     async loadCache() {
@@ -78,6 +78,5 @@ export function createPurchaseStore({ purchaseRepository: repository, toastStore
     },
 
     clearFailure: () => set({ failureCode: null }),
-    setRestoreInput: (restoreInput) => set({ restoreInput }),
   }));
 }
