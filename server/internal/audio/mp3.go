@@ -1,9 +1,8 @@
 package audio
 
 import (
+	"bytes"
 	"errors"
-	"net/http"
-	"strings"
 )
 
 const (
@@ -28,25 +27,21 @@ var (
 	}
 )
 
-// CheckMP3 rejects synthesized audio that is empty, is text such as an error page, or ends inside
-// a frame. Like a player, it tolerates bytes that are not frames, such as a trailing tag.
+// CheckMP3 rejects synthesized audio that does not start with an MP3 frame, such as an error page
+// or another format, or that ends inside a frame. Like a player, it skips tags and zero padding.
 func CheckMP3(data []byte) error {
-	if len(data) == 0 || strings.HasPrefix(http.DetectContentType(data), "text/") {
-		return errors.New("audio is empty or is text")
+	for tagSize := readID3TagSize(data); tagSize > 0; tagSize = readID3TagSize(data) {
+		data = data[min(tagSize, len(data)):]
 	}
-	offset := readID3TagSize(data)
-	if offset >= len(data) {
-		return errors.New("audio is truncated: no MP3 frame follows its ID3 tag")
+	data = bytes.TrimLeft(data, "\x00")
+	if readMP3FrameSize(data) == 0 {
+		return errors.New("audio does not start with an MP3 frame")
 	}
-	for offset < len(data) {
-		frameSize := readMP3FrameSize(data[offset:])
-		if frameSize == 0 {
-			break
+	for frameSize := readMP3FrameSize(data); frameSize > 0; frameSize = readMP3FrameSize(data) {
+		if frameSize > len(data) {
+			return errors.New("audio is truncated: its last MP3 frame is incomplete")
 		}
-		offset += frameSize
-	}
-	if offset > len(data) {
-		return errors.New("audio is truncated: its last MP3 frame is incomplete")
+		data = data[frameSize:]
 	}
 	return nil
 }

@@ -20,6 +20,8 @@ func TestCheckMP3AcceptsCompleteAudio(t *testing.T) {
 	for name, data := range map[string][]byte{
 		"frames only":  mp3Frames,
 		"leading tag":  slices.Concat(id3Tag, mp3Frames),
+		"padded tag":   slices.Concat(id3Tag, make([]byte, 64), mp3Frames),
+		"two tags":     slices.Concat(id3Tag, id3Tag, mp3Frames),
 		"trailing tag": slices.Concat(mp3Frames, []byte("TAG"), make([]byte, 125)),
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -33,6 +35,8 @@ func TestCheckMP3RejectsUnusableAudio(t *testing.T) {
 		"no bytes":            nil,
 		"HTML":                []byte("<html><body>Bad gateway</body></html>"),
 		"JSON":                []byte(`{"detail":"model is loading"}`),
+		"WAV":                 audiotest.BuildWAV(time.Second),
+		"raw PCM":             audiotest.BuildWAV(time.Second)[44:],
 		"tag without frames":  id3Tag,
 		"ends inside a frame": slices.Concat(id3Tag, mp3Frames[:len(mp3Frames)-1]),
 	} {
