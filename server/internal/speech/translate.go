@@ -92,6 +92,10 @@ func parseTranslation(body []byte, maxLength int) (string, error) {
 	if translation == "" {
 		return "", &transientError{cause: "the translation is empty"}
 	}
+	// A model may imitate the format of the user message. No spoken sentence starts like this.
+	if strings.HasPrefix(translation, "{") || strings.HasPrefix(translation, "```") {
+		return "", &transientError{cause: "the translation is JSON or a code block instead of plain text"}
+	}
 	if utf8.RuneCountInString(translation) > maxLength {
 		return "", fmt.Errorf("%w: the translation exceeds %d characters", ErrUnavailable, maxLength)
 	}

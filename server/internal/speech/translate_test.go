@@ -81,7 +81,12 @@ func TestTranslateLimitsTheOutputTokensBySourceLength(t *testing.T) {
 }
 
 func TestTranslateRejectsAReplyThatCannotBeATranslation(t *testing.T) {
-	for name, reply := range map[string]string{"blank": " \n", "far longer than the source": strings.Repeat("Érase una vez. ", 50)} {
+	for name, reply := range map[string]string{
+		"blank":                      " \n",
+		"JSON":                       `{"transcript":"¿Dónde está la farmacia?"}`,
+		"code block":                 "```json\n{}\n```",
+		"far longer than the source": strings.Repeat("Érase una vez. ", 50),
+	} {
 		t.Run(name, func(t *testing.T) {
 			client, provider := startClient(t)
 			provider.SetOutput(speechtest.Output{Translation: reply})
