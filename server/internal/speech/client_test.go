@@ -110,6 +110,12 @@ func TestAcceptsABaseURLWithATrailingSlash(t *testing.T) {
 	assert.NoError(t, runStage(t.Context(), client, speechtest.Translation))
 }
 
+func TestAcceptsAnAPIKeyWithATrailingNewline(t *testing.T) {
+	client, _ := startClient(t, func(config *speech.Config) { config.APIKey += "\n" })
+
+	assert.NoError(t, runStage(t.Context(), client, speechtest.Translation))
+}
+
 func TestSendsAStageToItsOwnBaseURL(t *testing.T) {
 	synthesisProvider := speechtest.Start(t)
 	client, _ := startClient(t, func(config *speech.Config) {

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/url"
 	"slices"
+	"strings"
 )
 
 // SynthesisAPI selects the endpoint that produces audio.
@@ -70,7 +71,8 @@ func (s StageConfig) validate(prefix string) error {
 
 func (c Config) resolveStage(stage StageConfig) StageConfig {
 	stage.BaseURL = cmp.Or(stage.BaseURL, c.BaseURL)
-	stage.APIKey = cmp.Or(stage.APIKey, c.APIKey)
+	// A key that comes from a secret file often ends in a newline, which is invalid in a header.
+	stage.APIKey = strings.TrimSpace(cmp.Or(stage.APIKey, c.APIKey))
 	return stage
 }
 
