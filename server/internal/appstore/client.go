@@ -86,7 +86,7 @@ func (c *Client) FetchTransaction(ctx context.Context, transactionID string) (pu
 	transaction := purchase.StoreTransaction{
 		State:     purchase.StatePaid,
 		ProductID: claims.ProductID,
-		Quantity:  claims.Quantity,
+		Quantity:  max(claims.Quantity, 1),
 		IsSandbox: environment == environmentSandbox,
 	}
 	if claims.RevocationDateMs != nil {
@@ -122,6 +122,9 @@ func (c *Client) fetchSignedTransaction(ctx context.Context, environment, appleI
 		return "", err
 	}
 	defer response.Body.Close()
+	if response.StatusCode == http.StatusUnauthorized {
+		return "", fmt.Errorf("%w: status %d", purchase.ErrAccessDenied, response.StatusCode)
+	}
 	if response.StatusCode != http.StatusOK {
 		return "", fmt.Errorf("status %d", response.StatusCode)
 	}

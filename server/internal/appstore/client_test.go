@@ -70,6 +70,25 @@ func TestFetchTransactionOmitsMissingPrice(t *testing.T) {
 	assert.Nil(t, actual.Price)
 }
 
+func TestFetchTransactionCountsAMissingQuantityAsOne(t *testing.T) {
+	store, client := startStore(t)
+	store.PutTransaction(t, appstoretest.NewTransaction(fields{"transactionId": "42", "quantity": nil}))
+
+	actual, err := client.FetchTransaction(t.Context(), "Production:42")
+
+	require.NoError(t, err)
+	assert.Equal(t, 1, actual.Quantity)
+}
+
+func TestFetchTransactionReportsARejectedKeyAsAccessDenied(t *testing.T) {
+	store, client := startStore(t)
+	store.SetOutage(http.StatusUnauthorized)
+
+	_, err := client.FetchTransaction(t.Context(), "Production:42")
+
+	assert.ErrorIs(t, err, purchase.ErrAccessDenied)
+}
+
 func TestFetchTransactionReportsErrorStatusAsOutage(t *testing.T) {
 	store, client := startStore(t)
 	for _, statusCode := range []int{401, 404, 429, 500} {

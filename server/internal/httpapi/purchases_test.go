@@ -126,7 +126,22 @@ func TestCreatePurchaseSchedulesJobs(t *testing.T) {
 	})
 
 	t.Run("that tell the operator", func(t *testing.T) {
-		require.Eventually(t, func() bool { return len(smtpServer.ListMessages()) > 0 }, 30*time.Second, 10*time.Millisecond)
-		assert.Contains(t, smtpServer.ListMessages()[0].Body, client.Account.SupportID)
+		assert.Contains(t, waitForFirstMail(t, smtpServer).Body, client.Account.SupportID)
 	})
+}
+
+func TestCreatePurchaseMailsTheOperatorWhenTheStoreDeniesAccess(t *testing.T) {
+	playStore, smtpServer := playstoretest.Start(t), mailtest.Start(t)
+	client := startServerWithMocks(t, playStore.GetEnvironment(), smtpServer.GetEnvironment()).NewClient(t, 0)
+	playStore.SetOutage(http.StatusUnauthorized)
+
+	buyOnPlay(t, client, playStore, playstoretest.StatePurchased)
+
+	assert.Equal(t, "[Twofold] Store access denied: play_store", waitForFirstMail(t, smtpServer).Subject)
+}
+
+func waitForFirstMail(t *testing.T, smtpServer *mailtest.Server) mailtest.Message {
+	t.Helper()
+	require.Eventually(t, func() bool { return len(smtpServer.ListMessages()) > 0 }, 30*time.Second, 10*time.Millisecond)
+	return smtpServer.ListMessages()[0]
 }

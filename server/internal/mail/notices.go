@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"strings"
 	"time"
 
 	"github.com/bojanz/currency"
@@ -40,6 +41,17 @@ func (s *Service) NotifyProviderFailure(ctx context.Context, cause string) {
 		Subject: "Speech provider failure: " + cause,
 		Body: fmt.Sprintf("Calls to the speech provider fail with: %s.\nThe affected time is refunded. "+
 			"Check the provider's quota, SPEECH_API_KEY and the SPEECH_*_MODEL variables.\n", cause),
+	})
+}
+
+// NotifyStoreAccessDenied reports a store that refuses the server's credentials.
+func (s *Service) NotifyStoreAccessDenied(ctx context.Context, platform purchase.Platform) {
+	s.queueAlert(ctx, notice{
+		Cause:   "store_access_denied:" + string(platform),
+		Subject: "Store access denied: " + string(platform),
+		Body: fmt.Sprintf("The store refuses the server's calls, so purchases cannot be credited or consumed.\n"+
+			"Check the %s_* variables and the key's permissions. The jobs then complete the waiting purchases.\n",
+			strings.ToUpper(string(platform))),
 	})
 }
 

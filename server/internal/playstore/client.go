@@ -4,16 +4,13 @@ package playstore
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"io"
 	"net/http"
 	"net/url"
-	"os"
 	"time"
 
 	"golang.org/x/oauth2"
-	"golang.org/x/oauth2/jwt"
 )
 
 const (
@@ -46,51 +43,6 @@ func NewClient(config Config) (*Client, error) {
 	}, nil
 }
 
-func loadCredentials(path string) (*jwt.Config, error) {
-	content, err := os.ReadFile(path)
-	if err != nil {
-		return nil, err
-	}
-	var credentials struct {
-		ClientEmail  string `json:"client_email"`
-		PrivateKey   string `json:"private_key"`
-		PrivateKeyID string `json:"private_key_id"`
-		TokenURI     string `json:"token_uri"`
-	}
-	if err := json.Unmarshal(content, &credentials); err != nil {
-		return nil, err
-	}
-	if credentials.ClientEmail == "" || credentials.PrivateKey == "" || credentials.TokenURI == "" {
-		return nil, errors.New("client_email, private_key and token_uri are required")
-	}
-	return &jwt.Config{
-		Email:        credentials.ClientEmail,
-		PrivateKey:   []byte(credentials.PrivateKey),
-		PrivateKeyID: credentials.PrivateKeyID,
-		TokenURL:     credentials.TokenURI,
-		Scopes:       []string{oauthScope},
-	}, nil
-}
-
-// apiError is an error response in Google's JSON format.
-type apiError struct {
-	StatusCode int `json:"code"`
-	Details    []struct {
-		Reason string `json:"reason"`
-	} `json:"errors"`
-}
-
-func (e *apiError) Error() string {
-	return fmt.Sprintf("status %d, reason %q", e.StatusCode, e.getReason())
-}
-
-func (e *apiError) getReason() string {
-	if len(e.Details) == 0 {
-		return ""
-	}
-	return e.Details[0].Reason
-}
-
 // callAPI decodes the response into result, unless result is nil.
 func (c *Client) callAPI(ctx context.Context, method, path string, result any) error {
 	request, err := http.NewRequestWithContext(ctx, method, c.applicationURL.JoinPath(path).String(), nil)
@@ -120,12 +72,4 @@ func (c *Client) callAPI(ctx context.Context, method, path string, result any) e
 		return fmt.Errorf("decode response: %w", err)
 	}
 	return nil
-}
-
-// removeURL keeps the purchase token, which is part of the request URL, out of the logs.
-func removeURL(err error) error {
-	if urlError, ok := errors.AsType[*url.Error](err); ok {
-		return urlError.Err
-	}
-	return err
 }

@@ -96,7 +96,7 @@ func (c *Client) ConsumeTransaction(ctx context.Context, productID, token string
 	if errors.Is(err, purchase.ErrInvalidReceipt) || (err == nil && !product.isConsumable()) {
 		return nil
 	}
-	return fmt.Errorf("consume Google Play purchase: %w", consumeErr)
+	return fmt.Errorf("consume Google Play purchase: %w", markAccessDenial(consumeErr))
 }
 
 func (p productPurchase) isConsumable() bool {
@@ -111,23 +111,13 @@ func (c *Client) fetchProductPurchase(ctx context.Context, token string) (produc
 	case isTokenRejection(err):
 		return productPurchase{}, fmt.Errorf("%w: Google Play answered %w", purchase.ErrInvalidReceipt, err)
 	case err != nil:
-		return productPurchase{}, fmt.Errorf("get Google Play purchase: %w", err)
+		return productPurchase{}, fmt.Errorf("get Google Play purchase: %w", markAccessDenial(err))
 	case len(product.LineItems) != 1:
 		return productPurchase{}, fmt.Errorf("productLineItem has %d entries, expected 1", len(product.LineItems))
 	case purchaseStates[product.StateContext.State] == "":
 		return productPurchase{}, fmt.Errorf("purchaseState %q is unknown", product.StateContext.State)
 	}
 	return product, nil
-}
-
-func isTokenRejection(err error) bool {
-	response, ok := errors.AsType[*apiError](err)
-	// applicationNotFound reports a wrong PLAY_STORE_PACKAGE_NAME, not a wrong token.
-	if !ok || response.getReason() == "applicationNotFound" {
-		return false
-	}
-	status := response.StatusCode
-	return status == http.StatusBadRequest || status == http.StatusNotFound || status == http.StatusGone
 }
 
 func (c *Client) fetchOrderTotal(ctx context.Context, orderID string) (*purchase.Price, error) {

@@ -24,7 +24,7 @@ func TestConcurrentSubmissions(t *testing.T) {
 
 		assert.Len(t, f.listPurchases(f.accountID), 1)
 		assert.Equal(t, []int{1800}, f.events.ListBalancesSec(f.accountID))
-		assert.EqualValues(t, 1, f.notifier.callCount.Load())
+		assert.EqualValues(t, 1, f.notifier.purchaseCount.Load())
 	})
 
 	t.Run("of one receipt by several accounts credit one of them", func(t *testing.T) {

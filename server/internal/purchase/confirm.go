@@ -38,6 +38,7 @@ func (s *Service) verifyWithStore(ctx context.Context, initial Purchase) error {
 	}
 	if err != nil {
 		slog.WarnContext(ctx, "store is unavailable", "purchase_id", initial.ID, "error", err)
+		s.notifyIfAccessDenied(ctx, initial.BillingPlatform, err)
 		return s.postponeNextAttempt(ctx, initial)
 	}
 

@@ -15,6 +15,7 @@ func (s *Service) ConsumePurchase(ctx context.Context, id uuid.UUID) error {
 		return err
 	}
 	if err := s.consumeTransaction(ctx, credited); err != nil {
+		s.notifyIfAccessDenied(ctx, credited.BillingPlatform, err)
 		return errors.Join(err, s.postponeNextAttempt(ctx, credited))
 	}
 	return s.db.WithContext(ctx).Model(&credited).Update("needs_consumption", false).Error

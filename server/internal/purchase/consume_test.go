@@ -42,6 +42,16 @@ func TestConsumePurchase(t *testing.T) {
 		assert.Equal(t, []uuid.UUID{credited.ID}, f.listUnconsumedIDs())
 	})
 
+	t.Run("notifies the operator when the store denies access", func(t *testing.T) {
+		f := newFixture(t)
+		credited := f.submitReceipt(f.accountID, f.buyOnPlay(playstoretest.Purchase{}))
+		f.playStore.SetOutage(http.StatusForbidden)
+
+		require.Error(t, f.service.ConsumePurchase(t.Context(), credited.ID))
+
+		assert.EqualValues(t, 1, f.notifier.accessDenialCount.Load())
+	})
+
 	t.Run("leaves a paid purchase unconsumed until it is credited", func(t *testing.T) {
 		f := newFixture(t)
 		submission := f.buyOnPlay(pendingOnPlay)

@@ -1,6 +1,7 @@
 package purchase_test
 
 import (
+	"context"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -36,13 +37,18 @@ type fixture struct {
 }
 
 type countingNotifier struct {
-	callCount atomic.Int32
-	err       error
+	purchaseCount     atomic.Int32
+	accessDenialCount atomic.Int32
+	err               error
 }
 
 func (n *countingNotifier) NotifyPurchase(*gorm.DB, purchase.Purchase, string) error {
-	n.callCount.Add(1)
+	n.purchaseCount.Add(1)
 	return n.err
+}
+
+func (n *countingNotifier) NotifyStoreAccessDenied(context.Context, purchase.Platform) {
+	n.accessDenialCount.Add(1)
 }
 
 // newFixture also audits the ledger when the test ends.

@@ -17,9 +17,11 @@ type Publisher interface {
 	PublishPurchase(ctx context.Context, changed Purchase)
 }
 
-// Notifier tells the operator of a purchase, atomically with the credit in tx.
+// Notifier sends notices to the operator.
 type Notifier interface {
+	// NotifyPurchase is atomic with the credit in tx.
 	NotifyPurchase(tx *gorm.DB, credited Purchase, supportID string) error
+	NotifyStoreAccessDenied(ctx context.Context, platform Platform)
 }
 
 // Service owns packs and purchases.
@@ -63,6 +65,12 @@ func (s *Service) findPack(ctx context.Context, id string) (pack Pack, exists bo
 		}
 	}
 	return Pack{}, false, err
+}
+
+func (s *Service) notifyIfAccessDenied(ctx context.Context, platform Platform, storeErr error) {
+	if errors.Is(storeErr, ErrAccessDenied) {
+		s.notifier.NotifyStoreAccessDenied(ctx, platform)
+	}
 }
 
 func findPurchase(db *gorm.DB, id uuid.UUID) (Purchase, error) {

@@ -150,6 +150,15 @@ func TestSubmitReceiptDuringStoreOutage(t *testing.T) {
 		assert.Zero(t, f.getBalanceSec(f.accountID))
 	})
 
+	t.Run("does not notify the operator", func(t *testing.T) {
+		f := newFixture(t)
+		f.playStore.SetOutage(http.StatusServiceUnavailable)
+
+		f.submitReceipt(f.accountID, f.buyOnPlay(playstoretest.Purchase{}))
+
+		assert.Zero(t, f.notifier.accessDenialCount.Load())
+	})
+
 	t.Run("refuses an eleventh unverified receipt", func(t *testing.T) {
 		f := newFixture(t)
 		f.playStore.SetOutage(http.StatusServiceUnavailable)

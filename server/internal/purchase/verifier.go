@@ -20,6 +20,10 @@ const (
 // of a Verifier counts as a store outage.
 var ErrInvalidReceipt = errors.New("receipt is invalid")
 
+// ErrAccessDenied marks the outage that only the operator can end: the store refuses the server's
+// credentials or does not know the app.
+var ErrAccessDenied = errors.New("the store denied access")
+
 // Verifier is the client of one store.
 type Verifier interface {
 	// ReadTransactionID returns the idempotency key of a receipt without calling the store.
