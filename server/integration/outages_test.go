@@ -93,6 +93,18 @@ func TestServerStartsAndStopsWithoutRedis(t *testing.T) {
 	})
 }
 
+func TestSIGTERMDoesNotWaitForTheTimeoutOfAStalledRedis(t *testing.T) {
+	deployment := createDeployment(t)
+	proxy, _ := proxytest.StartForRedis(t, deployment.Environment["REDIS_URL"])
+	proxy.BeginOutage(proxytest.OutageStalled)
+	deployment.Environment["REDIS_URL"] = "redis://" + proxy.Address + "?read_timeout=1h"
+	instance := deployment.StartInstance(t)
+
+	sendSIGTERM(t, instance)
+
+	assert.NoError(t, instance.WaitForExit())
+}
+
 func TestJobsResumeWhenRedisReturns(t *testing.T) {
 	forEachOutage(t, func(t *testing.T, fixture outageFixture) {
 		instance := fixture.StartInstance(t)

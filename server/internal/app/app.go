@@ -81,7 +81,7 @@ func New(ctx context.Context, serverConfig config.Server, options Options) (*App
 
 // Close closes the WebSockets and the connections to Redis and PostgreSQL.
 func (a *App) Close() error {
-	a.Events.Close()
+	stopComponent("events", a.Events.Close)
 	return errors.Join(a.redisClient.Close(), database.Close(a.DB))
 }
 

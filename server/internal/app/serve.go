@@ -6,10 +6,15 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"time"
 
 	"twofold/server/internal/httpapi"
 	"twofold/server/internal/jobs"
 )
+
+// componentStopTimeout bounds the wait for the jobs and for the event hub. With Redis stalled, each
+// would otherwise wait for several timeouts of the Redis client.
+const componentStopTimeout = 2 * time.Second
 
 // ListenAndServe calls Serve with a listener on HTTP_ADDRESS.
 func (a *App) ListenAndServe(ctx context.Context, extensions httpapi.Extensions) error {
@@ -32,7 +37,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener, extensions httpa
 	if err != nil {
 		return err
 	}
-	defer jobRunner.Stop()
+	defer stopComponent("jobs", jobRunner.Stop)
 	defer a.drainRequests(httpServer)
 
 	serveErrors := make(chan error, 1)
@@ -58,4 +63,19 @@ func (a *App) drainRequests(httpServer *http.Server) {
 		httpServer.Close()
 	}
 	a.Turns.Drain(ctx)
+}
+
+// stopComponent returns after componentStopTimeout even if stop still runs. That loses nothing: a
+// later scan repeats an interrupted job, and events are best effort.
+func stopComponent(componentName string, stop func()) {
+	stopped := make(chan struct{})
+	go func() {
+		defer close(stopped)
+		stop()
+	}()
+	select {
+	case <-stopped:
+	case <-time.After(componentStopTimeout):
+		slog.Warn("component did not stop in time", "component", componentName)
+	}
 }

@@ -27,10 +27,9 @@ const (
 type Instance struct {
 	*apptest.Server
 	Process *os.Process
-	// WaitForExit returns nil if the process exited with status 0.
-	WaitForExit func() error
 
-	logPath string
+	waitForCommand func() error
+	logPath        string
 }
 
 // StartInstance returns once the process listens. It is killed when the test ends.
@@ -43,7 +42,7 @@ func (d *Deployment) StartInstance(t testing.TB) *Instance {
 	command.Stderr = logFile
 	require.NoError(t, command.Start())
 
-	instance := &Instance{Process: command.Process, WaitForExit: sync.OnceValue(command.Wait), logPath: logFile.Name()}
+	instance := &Instance{Process: command.Process, waitForCommand: sync.OnceValue(command.Wait), logPath: logFile.Name()}
 	t.Cleanup(func() {
 		instance.Kill()
 		if t.Failed() {
@@ -53,6 +52,13 @@ func (d *Deployment) StartInstance(t testing.TB) *Instance {
 	address := instance.WaitForLog(t, `"msg":"listening","address":"([^"]+)"`)[1]
 	instance.Server = &apptest.Server{URL: "http://" + address, DB: d.DB, Provider: d.Provider}
 	return instance
+}
+
+// WaitForExit returns nil if the process exits with status 0. It kills the process after waitTimeout.
+func (i *Instance) WaitForExit() error {
+	killTimer := time.AfterFunc(waitTimeout, func() { i.Process.Kill() })
+	defer killTimer.Stop()
+	return i.waitForCommand()
 }
 
 // Kill sends SIGKILL and waits for the exit. It does nothing to a process that has exited.
