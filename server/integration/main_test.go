@@ -47,14 +47,16 @@ func createDeployment(t *testing.T) *processtest.Deployment {
 	deployment.Environment["JOB_SCAN_INTERVAL"] = "1s"
 	deployment.Environment["PURCHASE_MAX_RETRY_DELAY"] = "1s"
 	deployment.Environment["RATE_LIMIT_PER_ACCOUNT"] = "10000" // The tests poll.
+	// Only a test that sets its own timeout depends on one, so a slow machine changes no outcome.
+	deployment.Environment["TURN_TIMEOUT"] = "5m"
+	deployment.Environment["TURN_SYNTHESIS_TIMEOUT"] = "5m"
 	return deployment
 }
 
-// shortenTurnTimeouts is for tests that wait for a turn to time out or expire.
-func shortenTurnTimeouts(deployment *processtest.Deployment) {
-	deployment.Environment["TURN_TIMEOUT"] = "4s"
-	deployment.Environment["TURN_SYNTHESIS_TIMEOUT"] = "4s"
-	deployment.Environment["TURN_EXPIRY_GRACE"] = "1s"
+// expireOpenTurns has the effect of their timeouts and TURN_EXPIRY_GRACE elapsing.
+func expireOpenTurns(t *testing.T, deployment *processtest.Deployment) {
+	t.Helper()
+	require.NoError(t, deployment.DB.Exec("UPDATE turns SET expires_at = expires_at - interval '6 minutes'").Error)
 }
 
 // heldTurn is an upload whose charge is reserved and whose transcription has not answered.

@@ -56,7 +56,6 @@ func TestTurnsAreRefusedUnchargedUntilPostgreSQLReturns(t *testing.T) {
 
 func TestTurnThatCannotSettleIsRefundedWhenPostgreSQLReturns(t *testing.T) {
 	forEachOutage(t, func(t *testing.T, fixture outageFixture) {
-		shortenTurnTimeouts(fixture.Deployment)
 		client := fixture.StartInstance(t).NewClient(t, initialBalanceSec)
 		upload := apptest.NewVoiceTurnUpload()
 		turn := startHeldTurn(t, fixture.Provider, client, upload)
@@ -64,6 +63,7 @@ func TestTurnThatCannotSettleIsRefundedWhenPostgreSQLReturns(t *testing.T) {
 		fixture.databaseProxy.BeginOutage(fixture.outage)
 		response := turn.releaseAndWait()
 		fixture.endDatabaseOutage(t, client)
+		expireOpenTurns(t, fixture.Deployment)
 
 		apptest.RequireError(t, response, http.StatusServiceUnavailable, apperror.CodeServiceUnavailable)
 		requireRefund(t, client, upload, 0)
@@ -81,11 +81,21 @@ func TestTurnsWorkAfterRedisBecomesUnreachable(t *testing.T) {
 	})
 }
 
-func TestServerStartsAndStopsWithoutRedis(t *testing.T) {
+func TestServerStartsWithoutRedis(t *testing.T) {
 	forEachOutage(t, func(t *testing.T, fixture outageFixture) {
 		fixture.redisProxy.BeginOutage(fixture.outage)
+
 		instance := fixture.StartInstance(t)
+
 		completeVoiceTurn(t, instance.NewClient(t, initialBalanceSec))
+	})
+}
+
+func TestServerStopsWithoutRedis(t *testing.T) {
+	forEachOutage(t, func(t *testing.T, fixture outageFixture) {
+		instance := fixture.StartInstance(t)
+		fixture.redisProxy.BeginOutage(fixture.outage)
+		completeVoiceTurn(t, instance.NewClient(t, initialBalanceSec)) // Leaves an unpublished event.
 
 		sendSIGTERM(t, instance)
 

@@ -27,13 +27,20 @@ var providerFaults = map[string]providerFault{
 	"100 MB":             {speechtest.RespondWith100MB, http.StatusServiceUnavailable, apperror.CodeProviderUnavailable},
 }
 
+var timeoutVariablesByStage = map[speechtest.Stage]string{
+	speechtest.Transcription: "TURN_TIMEOUT",
+	speechtest.Synthesis:     "TURN_SYNTHESIS_TIMEOUT",
+}
+
 // forEachProviderFault runs a subtest in which stage fails on its first attempt and on the retry.
 func forEachProviderFault(t *testing.T, stage speechtest.Stage, runTest func(*testing.T, *apptest.Client, providerFault)) {
 	t.Parallel()
 	for name, fault := range providerFaults {
 		t.Run(name, func(t *testing.T) {
 			deployment := createDeployment(t)
-			shortenTurnTimeouts(deployment)
+			if fault.expectedCode == apperror.CodeProviderTimeout {
+				deployment.Environment[timeoutVariablesByStage[stage]] = "1s"
+			}
 			// This API returns bare bytes, so no JSON error reveals a fault. The other tests use chat.
 			deployment.Environment["SPEECH_SYNTHESIS_API"] = "speech"
 			deployment.Environment["SPEECH_SYNTHESIS_MODEL"] = speechtest.SpeechModel

@@ -24,7 +24,6 @@ func TestSIGKILLRefundsWhatTheTurnDidNotDeliver(t *testing.T) {
 	for stage, expectedChargeSec := range map[speechtest.Stage]int{speechtest.Transcription: 0, speechtest.Synthesis: textChargeSec} {
 		t.Run("during "+string(stage), func(t *testing.T) {
 			deployment := createDeployment(t)
-			shortenTurnTimeouts(deployment)
 			instance := deployment.StartInstance(t)
 			client := instance.NewClient(t, initialBalanceSec)
 			upload := apptest.NewVoiceTurnUpload()
@@ -33,6 +32,7 @@ func TestSIGKILLRefundsWhatTheTurnDidNotDeliver(t *testing.T) {
 			gate.WaitForRequest(t)
 
 			instance.Kill()
+			expireOpenTurns(t, deployment)
 
 			requireRefund(t, client.ForServer(deployment.StartInstance(t).Server), upload, expectedChargeSec)
 		})
@@ -108,7 +108,6 @@ func TestSIGTERMLetsAnOpenTurnAndItsSynthesisFinish(t *testing.T) {
 func TestSIGTERMRefundsATurnThatOutlastsTheShutdownTimeout(t *testing.T) {
 	deployment := createDeployment(t)
 	deployment.Environment["SHUTDOWN_TIMEOUT"] = "100ms"
-	deployment.Environment["TURN_TIMEOUT"] = "1h" // So that neither the timeout nor the job refunds it.
 	instance := deployment.StartInstance(t)
 	client := instance.NewClient(t, initialBalanceSec)
 	upload := apptest.NewVoiceTurnUpload()

@@ -7,12 +7,12 @@ import (
 	"testing"
 	"time"
 
-	"github.com/alicebob/miniredis/v2"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"twofold/server/internal/account"
 	"twofold/server/internal/events/eventstest"
+	"twofold/server/internal/proxytest"
 	"twofold/server/internal/redistest"
 )
 
@@ -97,26 +97,26 @@ func TestPublishBalance(t *testing.T) {
 }
 
 func TestHubSubscribesWhenRedisReturns(t *testing.T) {
-	t.Run("after a restart", func(t *testing.T) {
-		redisServer := miniredis.RunT(t)
-		namespace := redistest.Namespace{URL: "redis://" + redisServer.Addr()}
-		receiver := startHub(t, namespace)
-		waitForSubscribedInstances(t, receiver, 1)
+	t.Run("after a lost connection", func(t *testing.T) {
+		namespace := redistest.Start(t)
+		proxiedNamespace, proxy := namespace.StartProxy(t)
+		sender, receiver := startHub(t, namespace), startHub(t, proxiedNamespace)
+		waitForSubscribedInstances(t, sender, 2)
 
-		redisServer.Close()
-		require.NoError(t, redisServer.Restart())
+		proxy.BeginOutage(proxytest.OutageClosed)
+		waitForSubscribedInstances(t, sender, 1)
+		proxy.EndOutage()
 
-		requireDelivery(t, startHub(t, namespace), receiver)
+		requireDelivery(t, sender, receiver)
 	})
 
 	t.Run("after an outage at start-up", func(t *testing.T) {
-		redisServer := miniredis.RunT(t)
-		namespace := redistest.Namespace{URL: "redis://" + redisServer.Addr()}
-		redisServer.Close()
+		namespace, proxy := redistest.Start(t).StartProxy(t)
+		proxy.BeginOutage(proxytest.OutageClosed)
 		receiver := startHub(t, namespace)
 		require.Error(t, receiver.redisClient.Ping(t.Context()).Err())
 
-		require.NoError(t, redisServer.Restart())
+		proxy.EndOutage()
 
 		requireDelivery(t, startHub(t, namespace), receiver)
 	})

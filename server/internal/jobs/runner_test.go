@@ -7,12 +7,12 @@ import (
 	"testing"
 	"time"
 
-	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"twofold/server/internal/proxytest"
 	"twofold/server/internal/redistest"
 )
 
@@ -126,14 +126,13 @@ func TestRunnerRunsTheOtherJobsWhenOneQueryFails(t *testing.T) {
 }
 
 func TestRunnerResumesWhenRedisReturns(t *testing.T) {
-	redisServer := miniredis.RunT(t)
-	namespace := redistest.Namespace{URL: "redis://" + redisServer.Addr()}
-	redisServer.Close()
+	namespace, proxy := redistest.Start(t).StartProxy(t)
+	proxy.BeginOutage(proxytest.OutageClosed)
 	stub := &stubServices{}
 	runner := startRunner(t, namespace, stub)
 	require.Error(t, runner.client.Ping())
 
-	require.NoError(t, redisServer.Restart())
+	proxy.EndOutage()
 
 	stub.waitForCalls(t, call{"RefundExpiredTurn", turnID}, 1)
 }

@@ -6,6 +6,8 @@ import (
 	"os"
 	"testing"
 
+	"twofold/server/internal/proxytest"
+
 	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -36,6 +38,13 @@ func Start(t testing.TB) Namespace {
 		require.NoError(t, keys.Err())
 	})
 	return namespace
+}
+
+// StartProxy returns the same namespace with a URL that leads through the returned proxy.
+func (n Namespace) StartProxy(t testing.TB) (Namespace, *proxytest.Proxy) {
+	t.Helper()
+	proxy, proxyURL := proxytest.StartForRedis(t, n.URL)
+	return Namespace{URL: proxyURL, KeyPrefix: n.KeyPrefix}, proxy
 }
 
 // OpenClient returns a client that is closed when the test ends.
