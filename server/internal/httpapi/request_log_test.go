@@ -16,6 +16,7 @@ import (
 	"twofold/server/api"
 	"twofold/server/internal/app/apptest"
 	"twofold/server/internal/logging"
+	"twofold/server/internal/playstore/playstoretest"
 	"twofold/server/internal/speech/speechtest"
 )
 
@@ -59,7 +60,9 @@ func TestLogHoldsEachStageDurationUnderTheRequestID(t *testing.T) {
 func TestLogHoldsNoConversationTextOrCredential(t *testing.T) {
 	const earlierText, receipt = "I am allergic to penicillin.", "private-receipt-token"
 	readLog := captureLog(t)
-	server := apptest.Start(t, addPanicRoute)
+	playStore := playstoretest.Start(t)
+	playStore.SetOutage(http.StatusServiceUnavailable)
+	server := apptest.Start(t, addPanicRoute, func(setup *apptest.Setup) { maps.Copy(setup.Environment, playStore.GetEnvironment()) })
 	client, newPhone := server.NewClient(t, 600), server.NewClient(t, 0)
 	upload := apptest.NewVoiceTurnUpload()
 	upload["recentTurns"] = buildRecentTurnsJSON(1, "en", earlierText)
@@ -78,6 +81,7 @@ func TestLogHoldsNoConversationTextOrCredential(t *testing.T) {
 
 	logContent := readLog()
 	require.Contains(t, logContent, "turn stage failed")
+	require.Contains(t, logContent, "store is unavailable")
 	for _, privateValue := range []string{
 		result.SourceText, result.TranslatedText, earlierText, receipt, recoveryCode.RecoveryCode,
 		client.InstallID.String(), newPhone.InstallID.String(),
