@@ -23,7 +23,7 @@ func SetRequestAccount(c *gin.Context, caller account.Account) {
 	c.Set(requestAccountKey{}, caller)
 }
 
-func (s *Server) authenticate(c *gin.Context) {
+func (s *Server) authenticateRequest(c *gin.Context) {
 	installID, isValid := parseUUID(c.GetHeader(InstallIDHeader))
 	if !isValid {
 		RespondWithError(c, apperror.New(apperror.CodeInvalidInstallID, "the %s header must be a UUID", InstallIDHeader))

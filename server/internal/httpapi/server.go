@@ -104,7 +104,7 @@ func (s *Server) buildRouter(extensions Extensions) (*gin.Engine, error) {
 		RespondWithError(c, apperror.New(apperror.CodeNotFound, "no route matches the method and path"))
 	})
 
-	routes := router.Group("", skipHealthChecks(s.limitAddressRate), limitBodySize, skipHealthChecks(s.authenticate))
+	routes := router.Group("", skipHealthChecks(s.limitAddressRate), limitBodySize, skipHealthChecks(s.authenticateRequest))
 	for _, middleware := range extensions.AfterAuthentication {
 		routes.Use(skipHealthChecks(middleware))
 	}

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"errors"
 	"net/http"
-	"net/netip"
 	"os"
 
 	"github.com/gin-gonic/gin"
@@ -15,27 +14,8 @@ import (
 // TurnPath is the only route that accepts a body larger than maxTextBytes.
 const TurnPath = "/turn"
 
-const (
-	// maxTextBytes bounds a JSON body, and everything in an upload besides its audio.
-	maxTextBytes = 64 << 10
-	// One IPv6 subscriber controls a whole /64.
-	ipv6SubscriberPrefixBits = 64
-)
-
-func (s *Server) limitAddressRate(c *gin.Context) {
-	if err := s.addressLimiter.TakeToken(getClientAddress(c)); err != nil {
-		RespondWithError(c, err)
-	}
-}
-
-// getClientAddress returns the caller's IPv4 address or IPv6 prefix, as a rate limit key.
-func getClientAddress(c *gin.Context) string {
-	clientIP := c.ClientIP()
-	if address, err := netip.ParseAddr(clientIP); err == nil && address.Unmap().Is6() {
-		return netip.PrefixFrom(address, ipv6SubscriberPrefixBits).Masked().String()
-	}
-	return clientIP
-}
+// maxTextBytes bounds a JSON body, and everything in an upload besides its audio.
+const maxTextBytes = 64 << 10
 
 func limitBodySize(c *gin.Context) {
 	maxBodyBytes := int64(maxTextBytes)
