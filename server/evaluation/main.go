@@ -7,8 +7,7 @@ import (
 	"fmt"
 	"os"
 
-	"github.com/caarlos0/env/v11"
-
+	"twofold/server/internal/config"
 	"twofold/server/internal/speech"
 )
 
@@ -20,11 +19,8 @@ func main() {
 }
 
 func runEvaluation(ctx context.Context) error {
-	config, err := env.ParseAs[speech.Config]()
+	speechConfig, err := config.Load[speech.Config](config.ReadEnvironment())
 	if err != nil {
-		return err
-	}
-	if err := config.Validate(); err != nil {
 		return fmt.Errorf("the evaluation needs a speech provider; see docs/speech-provider.md\n%w", err)
 	}
 	cases, err := parseCases(casesJSON)
@@ -32,8 +28,8 @@ func runEvaluation(ctx context.Context) error {
 		return err
 	}
 
-	fmt.Printf("Translating %d cases with %s\n\n", len(cases), config.Translation.Model)
-	results, err := evaluateCases(ctx, speech.NewClient(config), cases)
+	fmt.Printf("Translating %d cases with %s\n\n", len(cases), speechConfig.Translation.Model)
+	results, err := evaluateCases(ctx, speech.NewClient(speechConfig), cases)
 	if err != nil {
 		return err
 	}

@@ -49,7 +49,7 @@ func NewDeployment(t testing.TB) *Deployment {
 		Provider:  speechtest.Start(t),
 		PlayStore: playstoretest.Start(t),
 	}
-	maps.Copy(deployment.Environment, deployment.Provider.Environment())
+	maps.Copy(deployment.Environment, deployment.Provider.GetEnvironment())
 	maps.Copy(deployment.Environment, deployment.PlayStore.GetEnvironment())
 	return deployment
 }

@@ -62,7 +62,7 @@ type providerRequest struct {
 // postWithRetry sends request and parses the response. It repeats both once after a transient failure.
 func postWithRetry[T any](ctx context.Context, c *Client, request providerRequest, parse func(body []byte) (T, error)) (T, error) {
 	runAttempt := func() (result T, err error) {
-		body, err := c.post(ctx, request)
+		body, err := c.sendRequest(ctx, request)
 		if err != nil {
 			return result, err
 		}
@@ -97,7 +97,7 @@ func waitForRetry(ctx context.Context, retryAfter time.Duration) bool {
 	}
 }
 
-func (c *Client) post(ctx context.Context, request providerRequest) ([]byte, error) {
+func (c *Client) sendRequest(ctx context.Context, request providerRequest) ([]byte, error) {
 	stage := c.config.resolveStage(request.stage)
 	url := strings.TrimRight(stage.BaseURL, "/") + request.path
 	httpRequest, err := http.NewRequestWithContext(ctx, http.MethodPost, url, bytes.NewReader(request.body))

@@ -24,7 +24,7 @@ func TestValidateNamesTheVariableAtFault(t *testing.T) {
 		{"SPEECH_SYNTHESIS_BASE_URL", "https://voices.example/v1", "SPEECH_SYNTHESIS_API_KEY is required"},
 	} {
 		t.Run(testCase.variable+"="+testCase.value, func(t *testing.T) {
-			environment := speechtest.Start(t).Environment()
+			environment := speechtest.Start(t).GetEnvironment()
 			environment[testCase.variable] = testCase.value
 			config, err := env.ParseAsWithOptions[speech.Config](env.Options{Environment: environment})
 			require.NoError(t, err)

@@ -31,7 +31,7 @@ func TestCancelTurnPublishesTheRefund(t *testing.T) {
 
 	f.cancelTurn(request.ID)
 
-	assert.Equal(t, []int{initialBalanceSec - textChargeSec, initialBalanceSec}, f.spy.listBalancesSec())
+	assert.Equal(t, []int{initialBalanceSec - textChargeSec, initialBalanceSec}, f.events.ListBalancesSec(f.owner.ID))
 }
 
 func TestCancelTurnRefundsOnlyTheRemainderAfterAFailedSynthesis(t *testing.T) {

@@ -17,6 +17,7 @@ import (
 	"twofold/server/internal/audio/audiotest"
 	"twofold/server/internal/config"
 	"twofold/server/internal/database/databasetest"
+	"twofold/server/internal/events/eventstest"
 	"twofold/server/internal/language"
 	"twofold/server/internal/speech"
 	"twofold/server/internal/speech/speechtest"
@@ -35,6 +36,7 @@ type fixture struct {
 	db         *gorm.DB
 	provider   *speechtest.Provider
 	audioStore *audio.Store
+	events     *eventstest.Recorder
 	spy        *notificationSpy
 	service    *turn.Service
 	owner      account.Account
@@ -47,7 +49,10 @@ func newFixture(t *testing.T, modifiers ...func(*turn.Config)) *fixture {
 	t.Cleanup(func() { accounttest.RequireCleanAudit(t, db) })
 	audioStore, err := audio.NewStore(t.TempDir())
 	require.NoError(t, err)
-	f := &fixture{t: t, db: db, provider: speechtest.Start(t), audioStore: audioStore, spy: &notificationSpy{}}
+	f := &fixture{
+		t: t, db: db, provider: speechtest.Start(t), audioStore: audioStore,
+		events: eventstest.NewRecorder(), spy: &notificationSpy{},
+	}
 	f.owner = accounttest.Create(t, db, initialBalanceSec)
 	f.service = f.createService(modifiers...)
 	return f
@@ -61,7 +66,7 @@ func (f *fixture) createService(modifiers ...func(*turn.Config)) *turn.Service {
 		modify(&turnConfig)
 	}
 	service := turn.NewService(turnConfig, turn.Dependencies{
-		DB: f.db, Provider: speech.NewClient(f.provider.Config()), AudioStore: f.audioStore, Publisher: f.spy, Notifier: f.spy,
+		DB: f.db, Provider: speech.NewClient(f.provider.Config()), AudioStore: f.audioStore, Publisher: f.events, Notifier: f.spy,
 	})
 	f.t.Cleanup(func() { service.Drain(f.t.Context()) })
 	return service
@@ -148,17 +153,10 @@ func findLanguage(t *testing.T, code string) language.Language {
 	return found
 }
 
-// notificationSpy records the calls of a turn.Publisher and a turn.Notifier.
+// notificationSpy records the calls of a turn.Notifier.
 type notificationSpy struct {
-	mutex       sync.Mutex
-	balancesSec []int
-	notices     []string
-}
-
-func (s *notificationSpy) PublishBalance(_ context.Context, _ int64, balance account.Balance) {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	s.balancesSec = append(s.balancesSec, balance.Sec)
+	mutex   sync.Mutex
+	notices []string
 }
 
 func (s *notificationSpy) NotifyProviderFailure(_ context.Context, cause string) {
@@ -173,12 +171,6 @@ func (s *notificationSpy) addNotice(notice string) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	s.notices = append(s.notices, notice)
-}
-
-func (s *notificationSpy) listBalancesSec() []int {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	return slices.Clone(s.balancesSec)
 }
 
 func (s *notificationSpy) listNotices() []string {

@@ -25,15 +25,24 @@ func (f *fixture) runAndCancelTurns(turnCount int) {
 	}
 }
 
-func TestRefundLimitRefusesNewTurnsAndNotifiesTheOperator(t *testing.T) {
+func TestRefundLimitRefusesNewTurnsUncharged(t *testing.T) {
 	f := newFixture(t, limitRefundsToTwoTurns)
 	f.runAndCancelTurns(2)
 
 	_, err := f.service.RunTurn(t.Context(), f.newTextRequest())
 
 	assert.Equal(t, apperror.CodeRefundLimitReached, apperror.GetCode(err))
-	assert.Equal(t, []string{"throttled " + f.owner.SupportID}, f.spy.listNotices())
 	assert.Equal(t, initialBalanceSec, f.getBalanceSec())
+}
+
+func TestRefundLimitNotifiesTheOperator(t *testing.T) {
+	f := newFixture(t, limitRefundsToTwoTurns)
+	f.runAndCancelTurns(2)
+
+	_, err := f.service.RunTurn(t.Context(), f.newTextRequest())
+
+	require.Error(t, err)
+	assert.Equal(t, []string{"throttled " + f.owner.SupportID}, f.spy.listNotices())
 }
 
 func TestRefundLimitReportsWhenItEnds(t *testing.T) {

@@ -28,12 +28,12 @@ func TestRunTurnSettlesTheCharge(t *testing.T) {
 func TestRunTurnPublishesTheBalanceOnlyAfterSettling(t *testing.T) {
 	f := newFixture(t)
 	gate, turnErrors := f.startReservedTurn(t.Context(), f.newTextRequest())
-	require.Empty(t, f.spy.listBalancesSec())
+	require.Empty(t, f.events.ListBalancesSec(f.owner.ID))
 
 	gate.Release()
 
 	require.NoError(t, <-turnErrors)
-	assert.Equal(t, []int{initialBalanceSec - textChargeSec}, f.spy.listBalancesSec())
+	assert.Equal(t, []int{initialBalanceSec - textChargeSec}, f.events.ListBalancesSec(f.owner.ID))
 }
 
 func TestRunTurnHoldsNoConnectionDuringAProviderCall(t *testing.T) {

@@ -38,8 +38,6 @@ type Server struct {
 	Provider *speechtest.Provider
 	// Stop shuts the instance down as SIGTERM does. It also runs when the test ends.
 	Stop func()
-
-	setup Setup
 }
 
 // Start runs an instance with its own database, Redis namespace, audio directory and mock
@@ -66,40 +64,33 @@ func Start(t testing.TB, modifiers ...func(*Setup)) *Server {
 	for _, modify := range modifiers {
 		modify(&setup)
 	}
-	return startInstance(t, Server{DB: db, Provider: provider, setup: setup})
+	serverURL, stop := startInstance(t, setup)
+	t.Cleanup(stop)
+	return &Server{URL: serverURL, DB: db, Provider: provider, Stop: stop}
 }
 
-// StartPeer runs a second instance with the same settings.
-func (s *Server) StartPeer(t testing.TB) *Server {
+func startInstance(t testing.TB, setup Setup) (serverURL string, stop func()) {
 	t.Helper()
-	return startInstance(t, *s)
-}
-
-func startInstance(t testing.TB, server Server) *Server {
-	t.Helper()
-	serverConfig, err := config.Load[config.Server](server.setup.Environment)
+	serverConfig, err := config.Load[config.Server](setup.Environment)
 	require.NoError(t, err)
-	application, err := app.New(t.Context(), serverConfig, server.setup.Options)
+	application, err := app.New(t.Context(), serverConfig, setup.Options)
 	require.NoError(t, err)
 	listener, err := net.Listen("tcp", serverConfig.HTTP.Address)
 	require.NoError(t, err)
 	var extensions httpapi.Extensions
-	if server.setup.BuildExtensions != nil {
-		extensions = server.setup.BuildExtensions(application)
+	if setup.BuildExtensions != nil {
+		extensions = setup.BuildExtensions(application)
 	}
 
 	ctx, cancel := context.WithCancel(context.Background())
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- application.Serve(ctx, listener, extensions) }()
 
-	server.URL = "http://" + listener.Addr().String()
-	server.Stop = sync.OnceFunc(func() {
+	return "http://" + listener.Addr().String(), sync.OnceFunc(func() {
 		cancel()
 		assert.NoError(t, <-serveErrors)
 		assert.NoError(t, application.Close())
 	})
-	t.Cleanup(server.Stop)
-	return &server
 }
 
 // WithVariable returns a modifier for Start that sets one environment variable.

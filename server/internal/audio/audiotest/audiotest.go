@@ -23,9 +23,9 @@ const (
 func BuildWAV(duration time.Duration) []byte {
 	const encodingPCM, channelCount, bytesPerSample = 1, 1, 2
 	format := slices.Concat(
-		encode(binary.LittleEndian, []uint16{encodingPCM, channelCount}),
-		encode(binary.LittleEndian, []uint32{sampleRateHz, sampleRateHz * bytesPerSample}),
-		encode(binary.LittleEndian, []uint16{bytesPerSample, 8 * bytesPerSample}),
+		encodeIntegers(binary.LittleEndian, []uint16{encodingPCM, channelCount}),
+		encodeIntegers(binary.LittleEndian, []uint32{sampleRateHz, sampleRateHz * bytesPerSample}),
+		encodeIntegers(binary.LittleEndian, []uint16{bytesPerSample, 8 * bytesPerSample}),
 	)
 	samples := generateNoise(int(duration*sampleRateHz/time.Second) * bytesPerSample)
 	return BuildChunk("RIFF", []byte("WAVE"), BuildChunk("fmt ", format), BuildChunk("data", samples))
@@ -35,7 +35,7 @@ func BuildWAV(duration time.Duration) []byte {
 func BuildChunk(id string, parts ...[]byte) []byte {
 	payload := slices.Concat(parts...)
 	padding := make([]byte, len(payload)%2)
-	return slices.Concat([]byte(id), encode(binary.LittleEndian, uint32(len(payload))), payload, padding)
+	return slices.Concat([]byte(id), encodeIntegers(binary.LittleEndian, uint32(len(payload))), payload, padding)
 }
 
 // MP4Boxes are the top-level boxes of an MP4 file.
@@ -55,10 +55,10 @@ func BuildMP4Boxes(duration time.Duration) MP4Boxes {
 	frameCount := countFrames(duration, aacFrameDuration)
 	// A DecoderSpecificInfo descriptor of two bytes: AAC-LC, 16 kHz, mono.
 	esds := BuildBox("esds", make([]byte, 4), []byte{0x05, 2, 0x14, 0x08})
-	stsd := BuildBox("stsd", encode(binary.BigEndian, []uint32{0, 1}), BuildBox("mp4a", make([]byte, 28), esds))
+	stsd := BuildBox("stsd", encodeIntegers(binary.BigEndian, []uint32{0, 1}), BuildBox("mp4a", make([]byte, 28), esds))
 	stsz := BuildBox("stsz",
-		encode(binary.BigEndian, []uint32{0, 0, uint32(frameCount)}),
-		encode(binary.BigEndian, slices.Repeat([]uint32{aacFrameBytes}, frameCount)),
+		encodeIntegers(binary.BigEndian, []uint32{0, 0, uint32(frameCount)}),
+		encodeIntegers(binary.BigEndian, slices.Repeat([]uint32{aacFrameBytes}, frameCount)),
 	)
 	return MP4Boxes{
 		Ftyp: BuildBox("ftyp", []byte("M4A \x00\x00\x00\x00M4A isom")),
@@ -70,7 +70,7 @@ func BuildMP4Boxes(duration time.Duration) MP4Boxes {
 // BuildBox returns an MP4 box.
 func BuildBox(boxType string, parts ...[]byte) []byte {
 	payload := slices.Concat(parts...)
-	return slices.Concat(encode(binary.BigEndian, uint32(8+len(payload))), []byte(boxType), payload)
+	return slices.Concat(encodeIntegers(binary.BigEndian, uint32(8+len(payload))), []byte(boxType), payload)
 }
 
 // BuildMP3 returns playable silence at 128 kbit/s, rounded up to whole frames of 24 ms.
@@ -91,7 +91,7 @@ func generateNoise(byteCount int) []byte {
 	return noise
 }
 
-func encode(order binary.ByteOrder, value any) []byte {
+func encodeIntegers(order binary.ByteOrder, value any) []byte {
 	data, err := binary.Append(nil, order, value)
 	if err != nil {
 		panic(err)

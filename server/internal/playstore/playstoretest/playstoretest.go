@@ -66,23 +66,14 @@ type Store struct {
 // Start returns a Store that is closed when the test ends.
 func Start(t testing.TB) *Store {
 	t.Helper()
-	store, err := New(t.TempDir())
-	require.NoError(t, err)
-	t.Cleanup(store.Close)
-	return store
-}
-
-// New starts a Store on a loopback port and writes its service account file to directory.
-func New(directory string) (*Store, error) {
 	privateKey, err := getPrivateKey()
-	if err != nil {
-		return nil, err
-	}
+	require.NoError(t, err)
 	store := &Store{publicKey: &privateKey.PublicKey, purchasesByToken: map[string]*Purchase{}}
 	store.server = httptest.NewServer(store.newHandler())
+	t.Cleanup(store.Close)
 	store.Config = playstore.Config{
 		PackageName:     packageName,
-		CredentialsFile: filepath.Join(directory, "play-credentials.json"),
+		CredentialsFile: filepath.Join(t.TempDir(), "play-credentials.json"),
 		BaseURL:         store.server.URL,
 	}
 	keyPEM := pem.EncodeToMemory(&pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(privateKey)})
@@ -91,14 +82,9 @@ func New(directory string) (*Store, error) {
 		"private_key":  string(keyPEM),
 		"token_uri":    store.server.URL + "/token",
 	})
-	if err == nil {
-		err = os.WriteFile(store.Config.CredentialsFile, credentials, 0o600)
-	}
-	if err != nil {
-		store.Close()
-		return nil, err
-	}
-	return store, nil
+	require.NoError(t, err)
+	require.NoError(t, os.WriteFile(store.Config.CredentialsFile, credentials, 0o600))
+	return store
 }
 
 // Close stops the server.

@@ -55,7 +55,6 @@ var DefaultOutput = Output{
 // Provider listens on the loopback interface. Its methods are safe for concurrent use.
 type Provider struct {
 	server          *httptest.Server
-	cancelRequests  context.CancelFunc
 	connectionCount atomic.Int64
 
 	mutex    sync.Mutex
@@ -66,16 +65,15 @@ type Provider struct {
 	requests map[Stage][]Request
 }
 
-// New starts a provider that the caller must close.
-func New() *Provider {
-	ctx, cancel := context.WithCancel(context.Background())
+// Start returns a provider that closes when the test ends.
+func Start(t testing.TB) *Provider {
+	ctx, cancelRequests := context.WithCancel(context.Background())
 	provider := &Provider{
-		cancelRequests: cancel,
-		output:         DefaultOutput,
-		delays:         map[Stage]time.Duration{},
-		faults:         map[Stage][]Fault{},
-		gates:          map[Stage]*Gate{},
-		requests:       map[Stage][]Request{},
+		output:   DefaultOutput,
+		delays:   map[Stage]time.Duration{},
+		faults:   map[Stage][]Fault{},
+		gates:    map[Stage]*Gate{},
+		requests: map[Stage][]Request{},
 	}
 	mux := http.NewServeMux()
 	mux.Handle("POST /v1/audio/transcriptions", provider.newHandler(parseTranscriptionRequest, writeTranscription))
@@ -90,29 +88,20 @@ func New() *Provider {
 		}
 	}
 	provider.server.Start()
+	t.Cleanup(func() {
+		cancelRequests() // Close waits for held requests.
+		provider.server.Close()
+	})
 	return provider
-}
-
-// Start starts a provider that closes when the test ends.
-func Start(t testing.TB) *Provider {
-	provider := New()
-	t.Cleanup(provider.Close)
-	return provider
-}
-
-// Close ends the open requests, held ones included, and stops listening.
-func (p *Provider) Close() {
-	p.cancelRequests()
-	p.server.Close()
 }
 
 // Config returns a client configuration for this provider, with chat synthesis.
 func (p *Provider) Config() speech.Config {
-	return env.Must(env.ParseAsWithOptions[speech.Config](env.Options{Environment: p.Environment()}))
+	return env.Must(env.ParseAsWithOptions[speech.Config](env.Options{Environment: p.GetEnvironment()}))
 }
 
-// Environment returns the required SPEECH_* variables, set for this provider.
-func (p *Provider) Environment() map[string]string {
+// GetEnvironment returns the required SPEECH_* variables, set for this provider.
+func (p *Provider) GetEnvironment() map[string]string {
 	return map[string]string{
 		"SPEECH_BASE_URL":            p.server.URL + "/v1",
 		"SPEECH_API_KEY":             APIKey,
