@@ -6,63 +6,74 @@ const DOWNLOAD_TIMEOUT_MS = 60_000;
 const RETRY_DELAYS = { initialDelayMs: 2000, maxDelayMs: 30_000 };
 const SERVER_AUDIO_RETENTION_MS = 10 * 60_000;
 
+/**
+ * @typedef {object} Download
+ * @property {import('./conversationStore').DoneTurn} turn
+ * @property {boolean} isSaved
+ * @property {AbortSignal} [endSignal] Aborts at End. A saved turn's download has none and goes on.
+ */
+
 const getFileName = (turn) => `${turn.id}.mp3`;
+
+function isPermanentlyUnavailable(turn, { audioState }) {
+  const hasExpired = Date.now() - Date.parse(turn.createdAt) > SERVER_AUDIO_RETENTION_MS;
+  return audioState === 'failed' || (audioState === 'delivered' && hasExpired);
+}
 
 /** Downloads translated audio, and deletes what is not saved. No method rejects. */
 export function createAudioDownloader(dependencies) {
   const { adapters, api, accountQuery, history, networkStore, settingsStore, store } = dependencies;
   const { files } = adapters;
+  const { updateTurn } = store.getState();
   const retryTimer = createBackoffTimer(retryDownloads, RETRY_DELAYS);
-  let unsavedDownloads = new AbortController();
+  /** @type {Download[]} */
+  const interruptedDownloads = [];
+  let endController = new AbortController();
 
-  /** Returns the local URI. */
-  async function fetchAudio(turn, isSaved) {
+  async function fetchAudio({ turn, isSaved, endSignal }) {
     const name = getFileName(turn);
-    // A saved conversation's download outlives End, so that its last turn can be replayed.
-    const endSignal = isSaved ? undefined : unsavedDownloads.signal;
     await runWithTimeout(
       (signal) => files.download({ ...api.getAudioRequest(turn.audioUrl), name, signal }),
       { timeoutMs: DOWNLOAD_TIMEOUT_MS, signal: endSignal },
     );
     if (endSignal?.aborted) await files.remove('cache', name);
     if (isSaved) await history.attachAudio(turn.id, name);
-    return (await files.findUri('cache', name)) ?? files.findUri('document', name);
+
+    const audioUri =
+      (await files.findUri('cache', name)) ?? (await files.findUri('document', name));
+    updateTurn(turn.id, { audioState: 'ready', audioUri });
   }
 
-  /** Asks the server whether the audio is permanently unavailable, and what it charged in the end. */
-  async function diagnoseFailure(turn, isSaved) {
+  /** Schedules a retry, or takes the final charge if the server no longer has the audio. */
+  async function checkMissingAudio(download) {
+    const { turn, isSaved } = download;
     const status = await api.getTurn(turn.id).catch(() => null);
-    const hasExpired = Date.now() - Date.parse(turn.createdAt) > SERVER_AUDIO_RETENTION_MS;
-    const isUnavailable =
-      status?.audioState === 'failed' || (status?.audioState === 'delivered' && hasExpired);
-    if (!isUnavailable) {
+    if (status && isPermanentlyUnavailable(turn, status)) {
+      updateTurn(turn.id, { audioState: 'unavailable', chargedSec: status.chargedSec });
+      accountQuery.refreshAccount();
+      if (isSaved) await history.updateTurnCharge(turn.id, status.chargedSec);
+    } else {
+      updateTurn(turn.id, { audioState: 'interrupted' });
+      interruptedDownloads.push(download);
       retryTimer.schedule();
-      return { audioState: 'interrupted' };
     }
-
-    accountQuery.refreshAccount();
-    if (isSaved) await history.updateTurnCharge(turn.id, status.chargedSec);
-    return { audioState: 'unavailable', chargedSec: status.chargedSec };
   }
 
-  /** @param {import('./conversationStore').DoneTurn} turn */
-  async function downloadAudio(turn) {
-    const { conversation, updateTurn } = store.getState();
-    try {
-      const audioUri = await fetchAudio(turn, conversation.saved);
-      updateTurn(turn.id, { audioState: 'ready', audioUri });
-    } catch {
-      updateTurn(turn.id, await diagnoseFailure(turn, conversation.saved));
-    }
+  function runDownload(download) {
+    return fetchAudio(download).catch(() => checkMissingAudio(download));
   }
 
   function retryDownloads() {
-    // In text-only mode the audio is left to expire, which refunds its surcharge.
-    if (!networkStore.getState().isOnline || settingsStore.getState().outputMode === 'text') return;
-    const { turns, updateTurn } = store.getState();
-    for (const turn of turns.filter(({ audioState }) => audioState === 'interrupted')) {
-      updateTurn(turn.id, { audioState: 'loading' });
-      downloadAudio(turn);
+    if (!networkStore.getState().isOnline) return;
+    const downloads = interruptedDownloads.splice(0).filter(({ endSignal }) => !endSignal?.aborted);
+    for (const download of downloads) {
+      if (settingsStore.getState().outputMode === 'text') {
+        // The audio is left to expire, which refunds its surcharge.
+        checkMissingAudio(download);
+      } else {
+        updateTurn(download.turn.id, { audioState: 'loading' });
+        runDownload(download);
+      }
     }
   }
 
@@ -71,13 +82,15 @@ export function createAudioDownloader(dependencies) {
   }
 
   return {
-    downloadAudio,
     retryDownloads,
+
+    downloadAudio: (turn, isSaved) =>
+      runDownload({ turn, isSaved, endSignal: isSaved ? undefined : endController.signal }),
 
     /** Aborts the downloads of an unsaved conversation and deletes its files. */
     discardAudio(turns) {
-      unsavedDownloads.abort();
-      unsavedDownloads = new AbortController();
+      endController.abort();
+      endController = new AbortController();
       return removeCachedFiles(turns.filter((turn) => turn.audioUrl).map(getFileName));
     },
 

@@ -51,6 +51,37 @@ it('does not repeat a download after a switch to text only', async () => {
   expect(adapters.files.download).toHaveBeenCalledTimes(1);
 });
 
+it("corrects a saved turn's charge when its audio expires after End", async () => {
+  const { adapters, services, routes, conversation, speakSentence } = await startTestConversation({
+    saveEnabled: true,
+  });
+  adapters.files.download.mockRejectedValue(new Error('connection reset'));
+  await speakSentence();
+  conversation.endConversation();
+
+  routes['GET /turns/{id}'].mockResolvedValue({
+    state: 'settled',
+    audioState: 'failed',
+    chargedSec: 2,
+  });
+  await advanceTime(2000);
+
+  expect(await services.database.getAll('SELECT charged_sec FROM turns')).toEqual([
+    { charged_sec: 2 },
+  ]);
+});
+
+it("does not repeat an unsaved conversation's download after End", async () => {
+  const { adapters, conversation, speakSentence } = await startTestConversation();
+  adapters.files.download.mockRejectedValueOnce(new Error('connection reset'));
+  await speakSentence();
+
+  conversation.endConversation();
+  await advanceTime(60_000);
+
+  expect(adapters.files.download).toHaveBeenCalledTimes(1);
+});
+
 describe('when synthesis failed', () => {
   async function speakWithoutAudio() {
     const { adapters, routes, speakSentence, getLastTurn } = await startTestConversation();

@@ -32,7 +32,7 @@ export function createTurnRunner(dependencies) {
     if (conversation.saved) await history.saveTurn(conversation, turn);
     if (!turn.audioUrl) return;
 
-    await audioDownloader.downloadAudio(turn);
+    await audioDownloader.downloadAudio(turn, conversation.saved);
     autoplayTurn(turn.id);
   }
 
