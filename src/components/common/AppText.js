@@ -25,6 +25,7 @@ export function AppText({
   color = 'text',
   language,
   isCentered = false,
+  maxFontSizeMultiplier = textVariants[variant].maxScale,
   style,
   children,
   ...textProps
@@ -37,7 +38,7 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={languageCode}
-      maxFontSizeMultiplier={textVariants[variant].maxScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         getFontStyle(variant, languageCode),
         { color: colors[color] },

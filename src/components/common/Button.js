@@ -30,6 +30,7 @@ const SIZES = {
  * @param {keyof typeof SIZES} [props.size]
  * @param {boolean} [props.isDisabled]
  * @param {boolean} [props.isBusy] Shows a spinner and ignores presses.
+ * @param {number} [props.maxFontSizeMultiplier]
  */
 export function Button({
   label,
@@ -38,6 +39,7 @@ export function Button({
   size = 'medium',
   isDisabled = false,
   isBusy = false,
+  maxFontSizeMultiplier,
   style,
   ...pressableProps
 }) {
@@ -61,7 +63,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon name={icon} size={iconSize} color={foreground} />}
-      <AppText variant={textVariant} color={foreground} isCentered style={styles.label}>
+      <AppText
+        variant={textVariant}
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Pressable>

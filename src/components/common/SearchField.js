@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useTextLanguage } from '../../i18n/TextLanguageContext';
-import { radii } from '../../theme/layout';
+import { CONTROL_MAX_FONT_SCALE, radii } from '../../theme/layout';
 import { useColors } from '../../theme/PaletteContext';
-import { getFontStyle, textVariants } from '../../theme/typography';
+import { getFontStyle } from '../../theme/typography';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -33,7 +33,7 @@ export function SearchField({ label, value, onChange, style }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={textVariants.body.maxScale}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={[styles.input, { fontFamily, fontSize, color: colors.text }]}
       />
       {value !== '' && (

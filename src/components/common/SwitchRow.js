@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const THUMB_TRAVEL = 20;
+// Beside the switch, a larger size splits long words on a 375 pt screen.
+const LABEL_MAX_FONT_SCALE = 1.7;
 
 /**
  * A row that is one switch, so that the whole row can be tapped.
@@ -38,7 +40,7 @@ export function SwitchRow({ label, description, icon, isOn, onChange }) {
     >
       {icon && <Icon name={icon} />}
       <View style={styles.text}>
-        <AppText>{label}</AppText>
+        <AppText maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>{label}</AppText>
         {description && (
           <AppText variant="caption" color="textMuted">
             {description}

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +29,8 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return undefined;
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     system.announce(message);
     const timer = setTimeout(dismissToast, TONES[toast.tone].durationMs);
     return () => clearTimeout(timer);

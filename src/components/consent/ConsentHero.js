@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii } from '../../theme/layout';
 import { PaletteContext } from '../../theme/PaletteContext';
 import { partnerPalette } from '../../theme/palettes';
 import { AppText } from '../common/AppText';
+
+// A shorter screen needs the room for the terms and the saving switch.
+const MIN_SCREEN_HEIGHT_FOR_GREETINGS = 760;
 
 function Greeting({ language, style }) {
   const { t } = useTranslation();
@@ -20,13 +23,19 @@ function Greeting({ language, style }) {
 /** Shows the product at a glance: one greeting, facing two people in two languages. */
 export function ConsentHero() {
   const { t, i18n } = useTranslation();
+  const hasGreetings = useWindowDimensions().height >= MIN_SCREEN_HEIGHT_FOR_GREETINGS;
   return (
     <PaletteContext value={partnerPalette}>
       <View style={styles.hero}>
-        <View aria-hidden style={styles.greetings}>
-          <Greeting language={i18n.language === 'ja' ? 'en' : 'ja'} style={styles.partnerBubble} />
-          <Greeting language={i18n.language} style={styles.ownerBubble} />
-        </View>
+        {hasGreetings && (
+          <View aria-hidden style={styles.greetings}>
+            <Greeting
+              language={i18n.language === 'ja' ? 'en' : 'ja'}
+              style={styles.partnerBubble}
+            />
+            <Greeting language={i18n.language} style={styles.ownerBubble} />
+          </View>
+        )}
         <AppText role="heading" variant="display">
           {t('consent.title')}
         </AppText>

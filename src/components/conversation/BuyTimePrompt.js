@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
-import { radii } from '../../theme/layout';
+import { CONTROL_MAX_FONT_SCALE, radii } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -16,7 +16,11 @@ export function BuyTimePrompt() {
   const navigation = useNavigation();
   const isCompact = useIsCompactPane();
   const { dismissBuyPrompt } = useServices().conversation;
-  const buttonProps = { size: isCompact ? 'small' : 'medium', style: styles.action };
+  const buttonProps = {
+    size: isCompact ? 'small' : 'medium',
+    maxFontSizeMultiplier: CONTROL_MAX_FONT_SCALE,
+    style: styles.action,
+  };
 
   function openBuyTime() {
     navigation.navigate('BuyTime');

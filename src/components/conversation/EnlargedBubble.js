@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useIsVoiceOn } from '../../hooks/useStores';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
-import { radii } from '../../theme/layout';
+import { CONTROL_MAX_FONT_SCALE, radii } from '../../theme/layout';
 import { getTextForReader } from '../../utils/speakers';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -48,6 +48,7 @@ export function EnlargedBubble({ turn, reader }) {
               label={t('bubble.replaySlowly')}
               variant="secondary"
               size="small"
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
               onPress={() => conversation.playTurn(turn.id, { isSlow: true })}
               style={styles.slowReplay}
             />

@@ -4,6 +4,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useConversationStore, useIsOnline } from '../../hooks/useStores';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
+import { CONTROL_MAX_FONT_SCALE } from '../../theme/layout';
 import { useColors } from '../../theme/PaletteContext';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -36,6 +37,7 @@ export function FailedBubble({ turn }) {
         label={t('failure.retry')}
         icon="rotate-cw"
         size="small"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         isDisabled={!isOnline || hasActiveTurn}
         onPress={() => conversation.retryTurn(turn)}
         style={styles.retry}

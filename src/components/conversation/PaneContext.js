@@ -6,9 +6,6 @@ import { PaletteContext, useColors } from '../../theme/PaletteContext';
 import { partnerPalette } from '../../theme/palettes';
 import { getLanguagePair, PARTNER } from '../../utils/speakers';
 
-/** Half a screen has room for only this much growth of its fixed controls. */
-export const CONTROL_MAX_FONT_SCALE = 1.3;
-
 /** True in a pane that is too short for a two-line translation at full size. */
 export const CompactPaneContext = createContext(false);
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
+import { CONTROL_MAX_FONT_SCALE } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { useIsCompactPane } from './PaneContext';
 
@@ -16,6 +17,9 @@ export function PaneIntroduction({ kind, isCondensed }) {
   const hasLargeTitle = !isCondensed && !isCompact;
   // A script without spaces marks where the large title wraps; the small title fits one line.
   const title = t(`${kind}.title`);
+  // A stranger does not know to scroll, so the invitation must fit at any text size.
+  const maxFontSizeMultiplier = kind === 'invitation' ? CONTROL_MAX_FONT_SCALE : undefined;
+  const textProps = { isCentered: true, maxFontSizeMultiplier };
 
   return (
     <View testID={kind} style={[styles.container, hasLargeTitle && styles.spacious]}>
@@ -23,14 +27,14 @@ export function PaneIntroduction({ kind, isCondensed }) {
         role="heading"
         variant={hasLargeTitle ? 'display' : 'title'}
         color={kind === 'invitation' && isCondensed ? 'accent' : 'text'}
-        isCentered
+        {...textProps}
       >
         {hasLargeTitle ? title : title.replace('\n', '')}
       </AppText>
-      <AppText variant={isCompact ? 'caption' : 'body'} color="textMuted" isCentered>
+      <AppText variant={isCompact ? 'caption' : 'body'} color="textMuted" {...textProps}>
         {t(`${kind}.body`)}
       </AppText>
-      <AppText variant="caption" color="textMuted" isCentered>
+      <AppText variant="caption" color="textMuted" {...textProps}>
         {t(`${kind}.note`)}
       </AppText>
     </View>

@@ -1,10 +1,11 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAccountStore, useConversationStore, useIsOnline } from '../../hooks/useStores';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
+import { CONTROL_MAX_FONT_SCALE } from '../../theme/layout';
 import { getBalanceLevel } from '../../utils/balanceLevel';
 import { OWNER } from '../../utils/speakers';
 import { Banner } from '../common/Banner';
-import { CONTROL_MAX_FONT_SCALE, useIsCompactPane } from './PaneContext';
+import { useIsCompactPane } from './PaneContext';
 
 const APPEARANCE_BY_KIND = {
   offline: { icon: 'wifi-off', tone: 'warning' },

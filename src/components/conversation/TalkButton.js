@@ -2,12 +2,17 @@ import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
-import { LARGE_BUTTON_HEIGHT, MIN_TOUCH_SIZE, radii } from '../../theme/layout';
+import {
+  CONTROL_MAX_FONT_SCALE,
+  LARGE_BUTTON_HEIGHT,
+  MIN_TOUCH_SIZE,
+  radii,
+} from '../../theme/layout';
 import { useColors } from '../../theme/PaletteContext';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { LevelBars, LevelPulse } from './InputLevel';
-import { CONTROL_MAX_FONT_SCALE, useIsCompactPane } from './PaneContext';
+import { useIsCompactPane } from './PaneContext';
 
 // Covers the screen: a finger that drifts off the button and back must not count as a new press.
 const PRESS_RETENTION_OFFSET = 2000;

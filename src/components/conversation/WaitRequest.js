@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
+import { CONTROL_MAX_FONT_SCALE } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -10,7 +11,7 @@ export function WaitRequest() {
   return (
     <View testID="wait-request" style={styles.row}>
       <Icon name="clock" size={24} color="accent" />
-      <AppText variant="title" style={styles.text}>
+      <AppText variant="title" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.text}>
         {t('wait')}
       </AppText>
     </View>
