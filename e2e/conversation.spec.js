@@ -90,6 +90,20 @@ test("the partner's button is disabled while the owner speaks", async ({ phone }
   await expect(partner.talkButton).toBeDisabled();
 });
 
+test('releasing a held talk button closes the turn mid-sentence', async ({
+  page,
+  phone,
+  microphone,
+}) => {
+  await microphone.selectAudio('english-long.wav');
+  const { owner } = await openConversation(phone, { isTextOnly: true });
+  const response = page.waitForResponse('**/turn');
+
+  await owner.talkButton.click({ delay: 3500 });
+
+  expect((await (await response).json()).chargedSec).toBeLessThan(7);
+});
+
 test('a quiet room ends in "Didn’t hear anything"', async ({ phone, microphone }) => {
   await microphone.selectAudio('quiet.wav');
   const { owner } = await openConversation(phone);

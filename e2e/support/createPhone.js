@@ -66,6 +66,7 @@ export async function createPhone({ page, request, safeAreaInsets }) {
     lockScreen: () => page.evaluate(setVisibilityState, 'hidden'),
     unlockScreen: () => page.evaluate(setVisibilityState, 'visible'),
     setOffline: (isOffline) => page.context().setOffline(isOffline),
+    setCpuThrottling: (rate) => devToolsSession.send('Emulation.setCPUThrottlingRate', { rate }),
 
     /** @param {number} pitchDegrees Positive towards the owner, negative towards the partner. */
     setTilt: (pitchDegrees) =>

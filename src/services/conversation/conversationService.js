@@ -8,8 +8,8 @@ import { createTurnRecorder } from './turnRecorder';
 import { createTurnRunner } from './turnRunner';
 import { createTurnSubmitter } from './turnSubmitter';
 
-// Long enough that a hesitant tap is not taken for a hold.
-const MIN_HOLD_MS = 700;
+// Counted from the start of the recording, so that a slow microphone turns no tap into a hold.
+const MIN_HOLD_MS = 600;
 
 /** The open conversation: what each press, lock and reconnect does to it. */
 export function createConversationService(services) {
@@ -33,7 +33,6 @@ export function createConversationService(services) {
     audioDownloader,
     playback,
   });
-  let pressedAtMs = 0;
 
   const dismissBuyPrompt = () => store.getState().setIsBuyPromptVisible(false);
   accountStore.subscribe((account, previous) => {
@@ -112,13 +111,14 @@ export function createConversationService(services) {
     },
 
     pressTalk(speaker) {
-      pressedAtMs = Date.now();
       if (store.getState().activeTurn) closeMicrophone(speaker);
       else startTurnIfAllowed(() => turnRunner.runTurn(speaker));
     },
 
     releaseTalk(speaker) {
-      if (Date.now() - pressedAtMs >= MIN_HOLD_MS) closeMicrophone(speaker);
+      const { activeTurn } = store.getState();
+      if (activeTurn?.status !== 'recording') return;
+      if (Date.now() - activeTurn.startedAtMs >= MIN_HOLD_MS) closeMicrophone(speaker);
     },
 
     retryTurn: (failedTurn) => startTurnIfAllowed(() => turnRunner.rerunTurn(failedTurn)),

@@ -36,7 +36,7 @@ describe('starting', () => {
 
     conversation.pressTalk(PARTNER);
 
-    expect(getState().activeTurn).toEqual({ speaker: OWNER, status: 'recording' });
+    expect(getState().activeTurn).toMatchObject({ speaker: OWNER, status: 'recording' });
   });
 });
 

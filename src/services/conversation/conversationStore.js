@@ -53,6 +53,7 @@ import { PARTNER } from '../../utils/speakers';
  * @typedef {object} ActiveTurn
  * @property {Speaker} speaker
  * @property {'preparing'|'recording'|'processing'} status
+ * @property {number} [startedAtMs] Set while recording.
  * @property {string} [retriedTurnId] The failed turn that its result replaces.
  */
 

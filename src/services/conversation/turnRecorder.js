@@ -63,7 +63,7 @@ export function createTurnRecorder({ adapters, accountStore, networkStore, store
     if (signal.aborted) return { outcome: 'discarded' };
     deviceRecording.start();
     if (!deviceRecording.readStatus().isRecording) return { outcome: 'microphoneFailed' };
-    store.getState().setActiveTurn({ speaker, status: 'recording' });
+    store.getState().setActiveTurn({ speaker, status: 'recording', startedAtMs: Date.now() });
 
     const { outcome, speechMs } = await waitUntilClosed(deviceRecording, speaker, signal);
     if (signal.aborted) return { outcome: 'discarded' };

@@ -34,6 +34,19 @@ describe('the talk button', () => {
     expect(getLastTurn().status).toBe('done');
   });
 
+  it('keeps a turn whose press ended during a slow prepare', async () => {
+    const { adapters, conversation, getState } = await startTestConversation();
+    const prepare = holdNextCall(adapters.recorder.prepareRecording);
+    conversation.pressTalk(OWNER);
+    await advanceTime(1000);
+
+    conversation.releaseTalk(OWNER);
+    prepare.release();
+    await advanceTime();
+
+    expect(getState().activeTurn.status).toBe('recording');
+  });
+
   it('sends nothing on a double tap', async () => {
     const { conversation, routes, emitSpeech } = await startTestConversation();
     conversation.pressTalk(OWNER);
