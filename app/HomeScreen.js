@@ -12,13 +12,13 @@ import { MicrophoneSheet } from '../src/components/home/MicrophoneSheet';
 import { StartHint } from '../src/components/home/StartHint';
 import { useServices } from '../src/hooks/useServices';
 import { useStartBlocker } from '../src/hooks/useStartBlocker';
-import { useAccountStore, useSettingsStore } from '../src/hooks/useStores';
+import { useBalanceLevel, useSettingsStore } from '../src/hooks/useStores';
 import { SCREEN_MARGIN } from '../src/theme/layout';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { conversation, accountQuery, networkStore } = useServices();
-  const balanceSec = useAccountStore((account) => account.balanceSec);
+  const isBalanceUnknown = useBalanceLevel() === 'unknown';
   const outputMode = useSettingsStore((settings) => settings.outputMode);
   const blocker = useStartBlocker();
   const partnerPickerRef = useRef(null);
@@ -56,14 +56,14 @@ export function HomeScreen({ navigation }) {
           value={outputMode}
           onChange={conversation.setOutputMode}
         />
-        <BalanceCard balanceSec={balanceSec} />
+        <BalanceCard />
       </ScrollView>
       <View style={styles.footer}>
         <Button
           label={t('home.start')}
           icon="mic"
           size="large"
-          isDisabled={blocker !== null || balanceSec === null}
+          isDisabled={blocker !== null || isBalanceUnknown}
           onPress={startConversation}
         />
         <StartHint blocker={blocker} onRemedy={remediesByBlocker[blocker]} />

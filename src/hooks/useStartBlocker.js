@@ -2,17 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 
 import { findStartBlocker } from '../utils/startBlocker';
 import { useServices } from './useServices';
-import { useAccountStore, useIsOnline, useSettingsStore } from './useStores';
+import { useBalanceLevel, useIsOnline, useSettingsStore } from './useStores';
 
 /** @returns {import('../utils/startBlocker').StartBlocker|null} */
 export function useStartBlocker() {
   const { errorUpdatedAt, dataUpdatedAt } = useQuery(useServices().accountQuery.options);
   const isOnline = useIsOnline();
-  const balanceSec = useAccountStore((account) => account.balanceSec);
+  const balanceLevel = useBalanceLevel();
   // Unlike `isError`, this stays true during a refetch, so that Start does not flicker.
   const isServerUnreachable = errorUpdatedAt > dataUpdatedAt;
 
   return useSettingsStore((settings) =>
-    findStartBlocker({ settings, isOnline, isServerUnreachable, balanceSec }),
+    findStartBlocker({ settings, isOnline, isServerUnreachable, balanceLevel }),
   );
 }

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { getBalanceLevel } from '../utils/balanceLevel';
 import { useServices } from './useServices';
 
 export function useSettingsStore(selector) {
@@ -24,4 +25,8 @@ export function useIsOnline() {
 
 export function useIsVoiceOn() {
   return useSettingsStore((settings) => settings.outputMode === 'voice_text');
+}
+
+export function useBalanceLevel() {
+  return useAccountStore((account) => getBalanceLevel(account.balanceSec));
 }

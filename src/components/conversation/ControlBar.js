@@ -36,15 +36,29 @@ function ControlBarButton({ label, icon, color = 'text', canShrink = true, ...pr
   );
 }
 
+function BalanceButton() {
+  const t = usePaneTranslation();
+  const navigation = useNavigation();
+  const balanceSec = useAccountStore((account) => account.balanceSec);
+  const isBalanceLow = getBalanceLevel(balanceSec) !== 'sufficient';
+  return (
+    <ControlBarButton
+      testID="conversation-balance"
+      label={t('controls.timeLeft', splitDuration(balanceSec))}
+      icon={isBalanceLow ? 'plus-circle' : undefined}
+      color={isBalanceLow ? 'warning' : 'textMuted'}
+      accessibilityHint={t('buyPrompt.buy')}
+      onPress={() => navigation.navigate('BuyTime')}
+    />
+  );
+}
+
 /** The owner's controls: End, the balance, which opens Buy time, and the output mode. */
 export function ControlBar() {
   const t = usePaneTranslation();
   const colors = useColors();
-  const navigation = useNavigation();
   const { conversation } = useServices();
-  const balanceSec = useAccountStore((account) => account.balanceSec);
   const isVoiceOn = useIsVoiceOn();
-  const isBalanceLow = getBalanceLevel(balanceSec) !== 'sufficient';
   const separator = <View style={[styles.separator, { backgroundColor: colors.border }]} />;
 
   return (
@@ -57,14 +71,7 @@ export function ControlBar() {
         onPress={conversation.endConversation}
       />
       {separator}
-      <ControlBarButton
-        testID="conversation-balance"
-        label={t('controls.timeLeft', splitDuration(balanceSec))}
-        icon={isBalanceLow ? 'plus-circle' : undefined}
-        color={isBalanceLow ? 'warning' : 'textMuted'}
-        accessibilityHint={t('buyPrompt.buy')}
-        onPress={() => navigation.navigate('BuyTime')}
-      />
+      <BalanceButton />
       {separator}
       <ControlBarButton
         role="switch"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
@@ -11,7 +12,7 @@ import { useIsCompactPane } from './PaneContext';
  * @param {'invitation'|'guide'} props.kind
  * @param {boolean} props.isCondensed Uses the smaller title, to leave room for a bubble.
  */
-export function PaneIntroduction({ kind, isCondensed }) {
+export const PaneIntroduction = memo(function PaneIntroduction({ kind, isCondensed }) {
   const t = usePaneTranslation();
   const isCompact = useIsCompactPane();
   const hasLargeTitle = !isCondensed && !isCompact;
@@ -39,7 +40,7 @@ export function PaneIntroduction({ kind, isCondensed }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingHorizontal: 4 },

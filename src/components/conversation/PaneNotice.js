@@ -1,8 +1,7 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAccountStore, useConversationStore, useIsOnline } from '../../hooks/useStores';
+import { useBalanceLevel, useConversationStore, useIsOnline } from '../../hooks/useStores';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
 import { CONTROL_MAX_FONT_SCALE } from '../../theme/layout';
-import { getBalanceLevel } from '../../utils/balanceLevel';
 import { OWNER } from '../../utils/speakers';
 import { Banner } from '../common/Banner';
 import { useIsCompactPane } from './PaneContext';
@@ -27,9 +26,7 @@ export function PaneNotice({ reader }) {
   const t = usePaneTranslation();
   const isOnline = useIsOnline();
   const isCompact = useIsCompactPane();
-  const isBalanceLow = useAccountStore(
-    (account) => getBalanceLevel(account.balanceSec) !== 'sufficient',
-  );
+  const isBalanceLow = useBalanceLevel() !== 'sufficient';
   const turnNoticeKind = useConversationStore(({ notice }) =>
     notice?.speaker === reader ? notice.kind : null,
   );

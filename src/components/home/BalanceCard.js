@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAccountStore } from '../../hooks/useStores';
 import { radii } from '../../theme/layout';
 import { useColors } from '../../theme/PaletteContext';
 import { getBalanceLevel } from '../../utils/balanceLevel';
@@ -10,14 +11,12 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 
-/**
- * The time left and the link to Buy time, which is highlighted once no turn can start.
- * @param {{balanceSec: number|null}} props
- */
-export function BalanceCard({ balanceSec }) {
+/** The time left and the link to Buy time, which is highlighted once no turn can start. */
+export function BalanceCard() {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
+  const balanceSec = useAccountStore((account) => account.balanceSec);
   const level = getBalanceLevel(balanceSec);
   const isHighlighted = level === 'exhausted';
 

@@ -3,13 +3,16 @@ import { createBackoffTimer } from '../../utils/backoffTimer';
 
 const RETRY_DELAYS = { initialDelayMs: 2000, maxDelayMs: 30_000 };
 
+/** @typedef {{turnId: string, isStored: Promise<boolean>}} Attempt */
+
 /**
  * A response can be lost after the server charged. So each attempt is stored before its upload,
- * and one that is not confirmed is cancelled, across reconnects and relaunches.
+ * and one that is not closed is cancelled, across reconnects and relaunches.
  */
-export function createCancelQueue({ api, database, accountStore, networkStore, toastStore }) {
+export function createCancelQueue(dependencies) {
+  const { adapters, api, database, accountStore, networkStore, toastStore } = dependencies;
   const attemptRepository = createAttemptRepository(database);
-  // Uploading or confirmed. A confirmed id stays here: a flush may have listed it already.
+  // In progress or closed. A closed id stays here: a flush may have listed it already.
   const protectedIds = new Set();
   const retryTimer = createBackoffTimer(flushCancels, RETRY_DELAYS);
   let lastFlush = Promise.resolve();
@@ -45,12 +48,22 @@ export function createCancelQueue({ api, database, accountStore, networkStore, t
   return {
     flushCancels,
 
-    registerAttempt(turnId) {
+    /**
+     * Called as a turn begins, so that the write is over before the recording is.
+     * @returns {Attempt}
+     */
+    openAttempt() {
+      const turnId = adapters.createUuid();
       protectedIds.add(turnId);
-      return attemptRepository.insertAttempt(turnId);
+      const isStored = attemptRepository.insertAttempt(turnId).then(
+        () => true,
+        () => false,
+      );
+      return { turnId, isStored };
     },
 
-    confirmAttempt(turnId) {
+    /** For an attempt that was answered with 200, or never uploaded. */
+    closeAttempt(turnId) {
       attemptRepository.deleteAttempt(turnId).catch(toastStore.getState().showStorageError);
     },
 

@@ -28,6 +28,7 @@ export function createConversationService(services) {
   const playback = createTranslationPlayback(context);
   const turnRunner = createTurnRunner({
     ...context,
+    cancelQueue,
     turnRecorder,
     turnSubmitter,
     audioDownloader,

@@ -42,11 +42,14 @@ describe('starting', () => {
 
 describe('a finished turn', () => {
   it('passes through preparing, recording and processing', async () => {
-    const { conversation, speakSentence } = await startTestConversation();
+    const { conversation, routes, speakSentence } = await startTestConversation();
+    const upload = holdNextCall(routes['POST /turn']);
     const statuses = new Set();
     conversation.store.subscribe(({ activeTurn }) => statuses.add(activeTurn?.status));
 
     await speakSentence();
+    upload.release();
+    await advanceTime();
 
     expect([...statuses]).toEqual(['preparing', 'recording', 'processing', undefined]);
   });

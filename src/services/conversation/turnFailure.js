@@ -20,7 +20,7 @@ const REASONS_BY_ERROR_CODE = {
   refund_limit_reached: 'rateLimited',
 };
 
-/** @returns {FailureReason} An error that is not the API's comes from SQLite or the file. */
+/** @returns {FailureReason} An error that is not the API's comes from the recording's file. */
 export function getFailureReason(error) {
   if (!(error instanceof ApiError)) return 'storage';
   return REASONS_BY_ERROR_CODE[error.code] ?? 'unavailable';

@@ -59,6 +59,15 @@ export function createTurnRecorder({ adapters, accountStore, networkStore, store
     });
   }
 
+  // In the next task, so that rendering it does not hold up the recorder's stop or the upload.
+  function scheduleProcessingStatus() {
+    const { activeTurn, setActiveTurn } = store.getState();
+    setTimeout(() => {
+      if (store.getState().activeTurn !== activeTurn) return;
+      setActiveTurn({ speaker: activeTurn.speaker, status: 'processing' });
+    }, 0);
+  }
+
   async function captureSpeech(deviceRecording, speaker, signal) {
     if (signal.aborted) return { outcome: 'discarded' };
     deviceRecording.start();
@@ -69,7 +78,7 @@ export function createTurnRecorder({ adapters, accountStore, networkStore, store
     if (signal.aborted) return { outcome: 'discarded' };
     if (outcome === 'discarded' || outcome === 'nothingHeard') return { outcome };
 
-    store.getState().setActiveTurn({ speaker, status: 'processing' });
+    scheduleProcessingStatus();
     const { uri } = await deviceRecording.finish();
     if (signal.aborted) return { outcome: 'discarded' };
     system.playHaptic('recordingEnd');

@@ -1,3 +1,4 @@
+const UPLOADED_OUTCOMES = ['complete', 'lengthCap'];
 const FAILURE_REASONS_BY_OUTCOME = {
   balanceCap: 'balance',
   noSpeechAtCap: 'noSpeech',
@@ -6,13 +7,17 @@ const FAILURE_REASONS_BY_OUTCOME = {
 
 /** Runs one turn at a time, from top to bottom under one AbortController. */
 export function createTurnRunner(dependencies) {
-  const { adapters, api, history, store } = dependencies;
+  const { adapters, api, history, store, cancelQueue } = dependencies;
   const { turnRecorder, turnSubmitter, audioDownloader, playback } = dependencies;
   let controller = new AbortController();
 
   function beginTurn() {
     controller = new AbortController();
-    return { signal: controller.signal, autoplayTurn: playback.prepareAutoplay() };
+    return {
+      signal: controller.signal,
+      attempt: cancelQueue.openAttempt(),
+      autoplayTurn: playback.prepareAutoplay(),
+    };
   }
 
   function deleteRecording({ uri }) {
@@ -23,6 +28,15 @@ export function createTurnRunner(dependencies) {
   function failTurn({ speaker, recording }, failureReason) {
     const id = adapters.createUuid();
     store.getState().appendTurn({ id, status: 'failed', speaker, recording, failureReason });
+  }
+
+  function endWithoutUpload(speaker, { outcome, recording }) {
+    if (recording) {
+      failTurn({ speaker, recording }, FAILURE_REASONS_BY_OUTCOME[outcome]);
+      return;
+    }
+    store.getState().setActiveTurn(null);
+    if (outcome !== 'discarded') store.getState().setNotice(speaker, outcome);
   }
 
   async function completeTurn(turn, autoplayTurn) {
@@ -36,8 +50,8 @@ export function createTurnRunner(dependencies) {
     autoplayTurn(turn.id);
   }
 
-  async function translateRecording(submission, { signal, autoplayTurn }) {
-    const { turn, failureReason } = await turnSubmitter.submitTurn(submission, signal);
+  async function translateRecording(submission, { signal, attempt, autoplayTurn }) {
+    const { turn, failureReason } = await turnSubmitter.submitTurn(submission, attempt, signal);
     if (turn) {
       deleteRecording(submission.recording);
       await completeTurn(turn, autoplayTurn);
@@ -58,15 +72,12 @@ export function createTurnRunner(dependencies) {
       api.openConnection();
 
       const { outcome, recording } = await recordingResult;
-      if (run.signal.aborted) return;
-      if (!recording) {
-        store.getState().setActiveTurn(null);
-        if (outcome !== 'discarded') store.getState().setNotice(speaker, outcome);
-      } else if (outcome in FAILURE_REASONS_BY_OUTCOME) {
-        failTurn({ speaker, recording }, FAILURE_REASONS_BY_OUTCOME[outcome]);
-      } else {
+      if (UPLOADED_OUTCOMES.includes(outcome)) {
         await translateRecording({ speaker, recording, isRetry: false }, run);
+        return;
       }
+      cancelQueue.closeAttempt(run.attempt.turnId);
+      if (!run.signal.aborted) endWithoutUpload(speaker, { outcome, recording });
     },
 
     /** @param {import('./conversationStore').FailedTurn} failedTurn */

@@ -6,7 +6,7 @@ const TURN_TIMEOUT_MS = 15_000;
 // Retry allows for an uplink of 20 kB/s; a long turn could never pass one within 15 s.
 const SLOW_UPLINK_BYTES_PER_MS = 20;
 
-/** Uploads one recording under a new `turnId`. Any end but a handled 200 is refunded. */
+/** Uploads one recording under its attempt's `turnId`. Any end but a handled 200 is refunded. */
 export function createTurnSubmitter(dependencies) {
   const { adapters, api, accountStore, networkStore, store, cancelQueue, getRoute } = dependencies;
 
@@ -15,16 +15,13 @@ export function createTurnSubmitter(dependencies) {
     const speechSec = roundSpeechMs(recording.speechMs) / 1000;
     const recentTurns = JSON.stringify(selectRecentTurns(conversation, turns));
     const fields = { turnId, ...getRoute(speaker), speechSec: String(speechSec), recentTurns };
-    const [audio] = await Promise.all([
-      adapters.recorder.createUploadPart(recording.uri),
-      cancelQueue.registerAttempt(turnId),
-    ]);
+    const audio = await adapters.recorder.createUploadPart(recording.uri);
     const timeoutMs = TURN_TIMEOUT_MS + (isRetry ? audio.size / SLOW_UPLINK_BYTES_PER_MS : 0);
 
     const result = await api.createTurn({ ...fields, audio }, { signal, timeoutMs });
     if (signal.aborted) throw new Error(`turn ${turnId} was aborted during its response`);
 
-    cancelQueue.confirmAttempt(turnId);
+    cancelQueue.closeAttempt(turnId);
     accountStore.getState().applyBalance(result);
     return {
       id: turnId,
@@ -48,14 +45,18 @@ export function createTurnSubmitter(dependencies) {
      * @param {import('../../utils/speakers').Speaker} submission.speaker
      * @param {import('./conversationStore').TurnRecording} submission.recording
      * @param {boolean} submission.isRetry
+     * @param {import('./cancelQueue').Attempt} attempt
      * @param {AbortSignal} signal
      * @returns {Promise<{turn: import('./conversationStore').DoneTurn} |
      *   {failureReason: import('./turnFailure').FailureReason}>} Never rejects.
      */
-    async submitTurn(submission, signal) {
-      if (!networkStore.getState().isOnline) return { failureReason: 'offline' };
+    async submitTurn(submission, { turnId, isStored }, signal) {
+      if (!(await isStored)) return { failureReason: 'storage' };
+      if (!networkStore.getState().isOnline) {
+        cancelQueue.closeAttempt(turnId);
+        return { failureReason: 'offline' };
+      }
 
-      const turnId = adapters.createUuid();
       const offlineController = new AbortController();
       const unsubscribe = networkStore.subscribe(({ isOnline }) => {
         if (!isOnline) offlineController.abort();
