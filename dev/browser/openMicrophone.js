@@ -49,7 +49,8 @@ export async function openMicrophone(onSamples) {
       isClosed = true;
       forwarder.port.close();
       stream.getTracks().forEach((track) => track.stop());
-      context.close();
+      // Closing blocks the main thread, so it waits until the upload has started.
+      setTimeout(() => context.close(), 0);
     },
   };
 }

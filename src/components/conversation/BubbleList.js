@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { useScrollToNewest } from '../../hooks/useScrollToNewest';
 import { useConversationStore } from '../../hooks/useStores';
@@ -11,13 +11,21 @@ import { PendingBubble } from './PendingBubble';
 import { TurnBubble } from './TurnBubble';
 
 const PENDING_ROW_ID = 'pending';
-const ROW_ENTRANCE = FadeInDown.duration(180);
+const ROW_ENTRANCE = {
+  animationName: css.keyframes({ from: { opacity: 0, transform: [{ translateY: 16 }] } }),
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+};
 
 function BubbleRow({ rowId, onHeightChange, children }) {
+  const isMotionReduced = useReducedMotion();
   return (
-    <View onLayout={(event) => onHeightChange(rowId, event.nativeEvent.layout.height)}>
-      <Animated.View entering={ROW_ENTRANCE}>{children}</Animated.View>
-    </View>
+    <Animated.View
+      style={!isMotionReduced && ROW_ENTRANCE}
+      onLayout={(event) => onHeightChange(rowId, event.nativeEvent.layout.height)}
+    >
+      {children}
+    </Animated.View>
   );
 }
 

@@ -35,7 +35,7 @@ function LevelBar({ level, gain }) {
 export function LevelBars() {
   const level = useInputLevel();
   return (
-    <View style={styles.bars}>
+    <View testID="level-bars" style={styles.bars}>
       {BAR_GAINS.map((gain) => (
         <LevelBar key={gain} level={level} gain={gain} />
       ))}

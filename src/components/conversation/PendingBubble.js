@@ -1,28 +1,17 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { radii } from '../../theme/layout';
 import { useColors } from '../../theme/PaletteContext';
 import { getBubbleStyle } from './bubbleStyle';
 
 const DOT_DELAYS_MS = [0, 160, 320];
-
-function PulsingDot({ delayMs }) {
-  const colors = useColors();
-  const opacity = useSharedValue(1);
-
-  useEffect(() => {
-    opacity.set(withDelay(delayMs, withRepeat(withTiming(0.3, { duration: 480 }), -1, true)));
-  }, [delayMs, opacity]);
-
-  return <Animated.View style={[styles.dot, { backgroundColor: colors.textMuted, opacity }]} />;
-}
+const DOT_PULSE = {
+  animationName: css.keyframes({ to: { opacity: 0.3 } }),
+  animationDuration: 480,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 /**
  * Marks where the turn that is being translated will appear. The talk button has the label.
@@ -30,10 +19,18 @@ function PulsingDot({ delayMs }) {
  */
 export function PendingBubble({ isOwn }) {
   const colors = useColors();
+  const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden style={[getBubbleStyle(isOwn, colors), styles.row]}>
       {DOT_DELAYS_MS.map((delayMs) => (
-        <PulsingDot key={delayMs} delayMs={delayMs} />
+        <Animated.View
+          key={delayMs}
+          style={[
+            styles.dot,
+            { backgroundColor: colors.textMuted },
+            !isMotionReduced && { ...DOT_PULSE, animationDelay: delayMs },
+          ]}
+        />
       ))}
     </View>
   );
