@@ -5,7 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 
 import { advanceTime, startTestConversation } from '../test/startTestConversation';
-import * as scrollToNewest from '../src/hooks/useScrollToNewest';
+import * as bubbleScroll from '../src/hooks/useBubbleScroll';
 import { ServicesContext } from '../src/hooks/useServices';
 import { createI18n } from '../src/i18n/createI18n';
 import { ConversationScreen } from './ConversationScreen';
@@ -36,7 +36,7 @@ async function renderConversation(settings) {
 
 describe('rendering', () => {
   // BubbleList calls this hook once per render.
-  const spyOnListRenders = () => jest.spyOn(scrollToNewest, 'useScrollToNewest').mockClear();
+  const spyOnListRenders = () => jest.spyOn(bubbleScroll, 'useBubbleScroll').mockClear();
 
   it('renders the bubble lists for a new turn', async () => {
     const { speakSentence } = await renderConversation();

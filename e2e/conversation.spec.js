@@ -134,6 +134,26 @@ test('Arabic that starts with a Latin word reads right to left', async ({ page, 
   await expect(partner.root.getByText('Wi-Fi')).toHaveCSS('direction', 'rtl');
 });
 
+test('a long conversation can be scrolled back to its first turn', async ({ page, phone }) => {
+  test.slow();
+  const { owner } = await openConversation(phone, { isTextOnly: true });
+  const getSentence = (number) => owner.root.getByText(`Sentence ${number}`, { exact: true });
+  for (let number = 1; number <= 14; number += 1) {
+    await overrideTurnResult(page, { sourceText: `Sentence ${number}` });
+    await owner.talkButton.click();
+    await expect(getSentence(number)).toBeInViewport();
+  }
+  const scrollToTop = () =>
+    owner.root.getByTestId('bubble-list').evaluate((list) => (list.scrollTop = 0));
+
+  await scrollToTop();
+  await expect(getSentence(1)).toBeAttached();
+  await expect(getSentence(1)).not.toBeInViewport();
+  await scrollToTop();
+
+  await expect(getSentence(1)).toBeInViewport();
+});
+
 test.describe('on a 375 × 667 phone', () => {
   test.use({ viewport: { width: 375, height: 667 }, safeAreaInsets: { top: 20, bottom: 0 } });
 

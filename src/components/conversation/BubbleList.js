@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
-import { useScrollToNewest } from '../../hooks/useScrollToNewest';
+import { useBubbleScroll } from '../../hooks/useBubbleScroll';
 import { useConversationStore } from '../../hooks/useStores';
 import { OWNER, PARTNER } from '../../utils/speakers';
 import { FailedBubble } from './FailedBubble';
@@ -65,13 +65,17 @@ export const BubbleList = memo(function BubbleList({ reader, onDragChange }) {
   });
   const newestRowId = pendingSpeaker ? PENDING_ROW_ID : visibleTurns.at(-1)?.id;
   const isEmpty = newestRowId === undefined;
-  const { scrollViewProps, setRowHeight } = useScrollToNewest(newestRowId, onDragChange);
+  const { mountedRowCount, scrollViewProps, setRowHeight } = useBubbleScroll({
+    newestRowId,
+    totalRowCount: visibleTurns.length,
+    onDragChange,
+  });
 
   return (
     <ScrollView testID="bubble-list" contentContainerStyle={styles.content} {...scrollViewProps}>
       {isInvitationVisible && <PaneIntroduction kind="invitation" isCondensed={!isEmpty} />}
       {reader === OWNER && isEmpty && <PaneIntroduction kind="guide" isCondensed />}
-      {visibleTurns.map((turn) => (
+      {visibleTurns.slice(-mountedRowCount).map((turn) => (
         <TurnRow
           key={turn.id}
           turn={turn}

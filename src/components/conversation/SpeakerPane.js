@@ -40,7 +40,7 @@ export const SpeakerPane = memo(function SpeakerPane({ reader, edgeInset, onDrag
       ]}
     >
       <View style={styles.column}>
-        {/* Stays mounted under an overlay, so that a long list is not rendered again. */}
+        {/* Stays mounted under an overlay, so that the list keeps the reader's position. */}
         <View style={[styles.content, overlay && styles.hidden]}>
           <BubbleList reader={reader} onDragChange={onDragChange} />
           <PaneNotice reader={reader} />
