@@ -1,4 +1,4 @@
-import { encodeWav } from './encodeWav';
+import { encodeWav, MAX_AMPLITUDE, quantizeSample } from './encodeWav';
 import { openMicrophone, SAMPLE_RATE } from './openMicrophone';
 
 const METERING_SAMPLE_COUNT = SAMPLE_RATE / 10;
@@ -8,7 +8,7 @@ const MIN_LEVEL_DB = -160;
 function calculateLevelDb(samples) {
   const energy = samples.reduce((sum, sample) => sum + sample * sample, 0);
   if (energy === 0) return MIN_LEVEL_DB;
-  return Math.max(MIN_LEVEL_DB, 10 * Math.log10(energy / samples.length));
+  return Math.max(MIN_LEVEL_DB, 10 * Math.log10(energy / samples.length / MAX_AMPLITUDE ** 2));
 }
 
 /**
@@ -24,7 +24,7 @@ export function createBrowserRecorder() {
     const samples = [];
     let hasStarted = false;
     const microphone = await openMicrophone((newSamples) => {
-      if (hasStarted) samples.push(...newSamples);
+      if (hasStarted) samples.push(...Int16Array.from(newSamples, quantizeSample));
     });
     const getDurationMs = () => Math.floor((samples.length * 1000) / SAMPLE_RATE);
 
@@ -40,7 +40,7 @@ export function createBrowserRecorder() {
       async finish() {
         microphone.close();
         if (samples.length === 0) throw new Error(`The recording ${uri} has no samples`);
-        const bytes = encodeWav(samples, SAMPLE_RATE);
+        const bytes = encodeWav(new Int16Array(samples), SAMPLE_RATE);
         filesByUri.set(uri, new File([bytes], 'recording.wav', { type: 'audio/wav' }));
         return { uri, durationMs: getDurationMs() };
       },

@@ -1,9 +1,14 @@
 const HEADER_BYTE_COUNT = 44;
 const BYTES_PER_SAMPLE = 2;
-const MAX_AMPLITUDE = 0x7fff;
+export const MAX_AMPLITUDE = 0x7fff;
+
+/** Converts a sample from -1 to 1 into 16-bit PCM; other values are clipped. */
+export function quantizeSample(sample) {
+  return Math.round(Math.max(-1, Math.min(1, sample)) * MAX_AMPLITUDE);
+}
 
 /**
- * @param {number[]} samples Mono, from -1 to 1; other values are clipped.
+ * @param {Int16Array} samples Mono.
  * @param {number} sampleRate
  * @returns {Uint8Array} A 16-bit PCM WAV file.
  */
@@ -26,9 +31,6 @@ export function encodeWav(samples, sampleRate) {
   writeText(36, 'data');
   view.setUint32(40, dataByteCount, true);
 
-  samples.forEach((sample, index) => {
-    const amplitude = Math.round(Math.max(-1, Math.min(1, sample)) * MAX_AMPLITUDE);
-    view.setInt16(HEADER_BYTE_COUNT + index * BYTES_PER_SAMPLE, amplitude, true);
-  });
+  new Int16Array(bytes.buffer, HEADER_BYTE_COUNT).set(samples);
   return bytes;
 }

@@ -1,7 +1,7 @@
-import { encodeWav } from './encodeWav';
+import { encodeWav, quantizeSample } from './encodeWav';
 
 test('describes 16-bit mono PCM and its length in the header', () => {
-  const file = Buffer.from(encodeWav([0, 0, 0], 16_000));
+  const file = Buffer.from(encodeWav(new Int16Array(3), 16_000));
 
   expect({
     signature: file.toString('ascii', 8, 12),
@@ -19,7 +19,7 @@ test('describes 16-bit mono PCM and its length in the header', () => {
 });
 
 test('clips samples outside the range from -1 to 1', () => {
-  const { buffer } = encodeWav([-2, 0.5, 2], 16_000);
+  const { buffer } = encodeWav(Int16Array.from([-2, 0.5, 2], quantizeSample), 16_000);
 
   expect([...new Int16Array(buffer, 44)]).toEqual([-32767, 16384, 32767]);
 });

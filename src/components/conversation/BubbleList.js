@@ -64,18 +64,21 @@ export const BubbleList = memo(function BubbleList({ reader, onDragChange }) {
     return isInvitationVisible ? turn === latestTranslation : turn.status === 'done';
   });
   const newestRowId = pendingSpeaker ? PENDING_ROW_ID : visibleTurns.at(-1)?.id;
+  const pendingRowCount = pendingSpeaker ? 1 : 0;
   const isEmpty = newestRowId === undefined;
   const { mountedRowCount, scrollViewProps, setRowHeight } = useBubbleScroll({
     newestRowId,
-    totalRowCount: visibleTurns.length,
+    totalRowCount: visibleTurns.length + pendingRowCount,
     onDragChange,
   });
+  // The pending row counts, so the oldest row unmounts during the wait and not with the answer.
+  const mountedTurns = visibleTurns.slice(-(mountedRowCount - pendingRowCount));
 
   return (
     <ScrollView testID="bubble-list" contentContainerStyle={styles.content} {...scrollViewProps}>
       {isInvitationVisible && <PaneIntroduction kind="invitation" isCondensed={!isEmpty} />}
       {reader === OWNER && isEmpty && <PaneIntroduction kind="guide" isCondensed />}
-      {visibleTurns.slice(-mountedRowCount).map((turn) => (
+      {mountedTurns.map((turn) => (
         <TurnRow
           key={turn.id}
           turn={turn}
