@@ -15,9 +15,10 @@ const TOP_EDGE_HEIGHT = 40;
  */
 export function useBubbleScroll({ newestRowId, totalRowCount, onDragChange }) {
   const [paging, setPaging] = useState({ newestRowId, rowCount: ROWS_PER_PAGE });
-  const mountedRowCount = paging.newestRowId === newestRowId ? paging.rowCount : ROWS_PER_PAGE;
+  if (paging.newestRowId !== newestRowId) setPaging({ newestRowId, rowCount: ROWS_PER_PAGE });
+  const mountedRowCount = paging.rowCount;
   const scrollViewRef = useRef(null);
-  const position = useRef({ followedRowId: null, distanceFromEnd: 0, isMountingPage: false });
+  const position = useRef({ followedRowId: null, distanceFromEnd: 0, heightBeforePage: null });
   const heights = useRef({ content: 0, viewport: 0, rows: new Map() });
 
   const restorePosition = useCallback(() => {
@@ -25,12 +26,13 @@ export function useBubbleScroll({ newestRowId, totalRowCount, onDragChange }) {
     const { content, viewport, rows } = heights.current;
     if (followedRowId !== null && !rows.has(followedRowId)) return;
 
-    const distance = followedRowId ? Math.max(viewport, rows.get(followedRowId)) : distanceFromEnd;
+    const distance = Math.max(viewport, followedRowId ? rows.get(followedRowId) : distanceFromEnd);
     scrollViewRef.current?.scrollTo({ y: Math.max(0, content - distance), animated: false });
   }, []);
 
   useEffect(() => {
     position.current.followedRowId = newestRowId;
+    position.current.heightBeforePage = null;
     restorePosition();
   }, [newestRowId, restorePosition]);
 
@@ -43,12 +45,21 @@ export function useBubbleScroll({ newestRowId, totalRowCount, onDragChange }) {
   );
 
   function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    if (position.current.isMountingPage || layoutMeasurement.height === 0) return;
-    position.current.distanceFromEnd = heights.current.content - contentOffset.y;
-    if (contentOffset.y > TOP_EDGE_HEIGHT || mountedRowCount >= totalRowCount) return;
+    const { content } = heights.current;
+    const { heightBeforePage } = position.current;
+    const isAtTop = contentOffset.y <= TOP_EDGE_HEIGHT;
+    // Until a new page is laid out and scrolled past, events still describe the old position.
+    const isStale = heightBeforePage !== null && (content === heightBeforePage || isAtTop);
+    if (isStale || layoutMeasurement.height === 0) return;
+
+    const distanceFromEnd = content - contentOffset.y;
+    const isAtEnd = distanceFromEnd < layoutMeasurement.height + 1;
+    position.current.distanceFromEnd = isAtEnd ? 0 : distanceFromEnd;
+    position.current.heightBeforePage = null;
+    if (!isAtTop || mountedRowCount >= totalRowCount) return;
 
     position.current.followedRowId = null;
-    position.current.isMountingPage = true;
+    position.current.heightBeforePage = content;
     setPaging({ newestRowId, rowCount: mountedRowCount + ROWS_PER_PAGE });
   }
 
@@ -62,7 +73,6 @@ export function useBubbleScroll({ newestRowId, totalRowCount, onDragChange }) {
     },
     onContentSizeChange(_width, height) {
       heights.current.content = height;
-      position.current.isMountingPage = false;
       restorePosition();
     },
     onScrollBeginDrag() {
