@@ -46,7 +46,10 @@ test('Running out of time', async ({ account, microphone, ui, inspectState }) =>
   await expect(owner.root.getByTestId('buy-time-prompt')).toBeVisible();
   await inspectState('conversation-buy-time-prompt');
 
-  await ui.getButton('pane:buyPrompt.notNow').click();
+  await ui.getButton('pane:buyPrompt.buy').click();
+  await inspectState('buy-time-during-conversation');
+
+  await ui.getButton('common.close').click();
   await inspectState('conversation-failed-balance');
 
   await account.setBalanceSec(600);

@@ -30,12 +30,12 @@ export function assessRecording(state) {
   const { durationMs, speechDurationMs, isFinishRequested, route, balanceSec } = state;
   const hasSpeech = speechDurationMs > 0;
   const isAwaitingSpeech = !hasSpeech && durationMs < NO_SPEECH_TIMEOUT_MS;
+  const isOffline = state.offlineMs >= OFFLINE_GRACE_MS;
   // Without usable metering, the whole recording counts as speech.
   const speechMs = hasSpeech ? speechDurationMs : durationMs;
 
-  if (state.offlineMs >= OFFLINE_GRACE_MS) return { speechMs, outcome: 'offline' };
   if (durationMs < MIN_RECORDING_MS || (!hasSpeech && state.isQuiet)) {
-    const shouldClose = isFinishRequested || durationMs >= NO_SPEECH_TIMEOUT_MS;
+    const shouldClose = isFinishRequested || isOffline || durationMs >= NO_SPEECH_TIMEOUT_MS;
     return shouldClose ? { speechMs: 0, outcome: 'nothingHeard' } : { speechMs: 0 };
   }
 
@@ -44,6 +44,7 @@ export function assessRecording(state) {
   const reachesLengthIn = (delayMs) => durationMs + delayMs >= turnLimits.maxRecordingMs;
 
   if (isFinishRequested || state.isEndOfSpeech) return { speechMs, outcome: 'complete' };
+  if (isOffline) return { speechMs, outcome: 'offline' };
   if (reachesBalanceIn(0) && !isAwaitingSpeech) return { speechMs, outcome: 'balanceCap' };
   if (reachesLengthIn(0)) return { speechMs, outcome: hasSpeech ? 'lengthCap' : 'noSpeechAtCap' };
   if (reachesBalanceIn(CAP_WARNING_MS)) return { speechMs, warning: 'balanceCap' };

@@ -64,6 +64,11 @@ it.each([
     { durationMs: 5500, speechDurationMs: 0, balanceSec: 5 },
     { speechMs: 5500, warning: 'balanceCap' },
   ],
+  [
+    'keeps no silent recording for Retry when offline',
+    { offlineMs: 2000, speechDurationMs: 0, isQuiet: true },
+    { speechMs: 0, outcome: 'nothingHeard' },
+  ],
 ])('%s', (_name, changes, expected) => {
   expect(assessRecording({ ...SPEAKING, ...changes })).toEqual(expected);
 });

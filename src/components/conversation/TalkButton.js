@@ -67,6 +67,7 @@ export function TalkButton({ state, onPress, onRelease }) {
         aria-label={t(labelKey)}
         aria-busy={state === 'preparing' || state === 'processing'}
         disabled={!isEnabled}
+        android_disableSound
         onPressIn={handlePressIn}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         onTouchCancel={() => (hasPressedIn.current = false)}

@@ -42,6 +42,7 @@ export function createAudioDownloader(dependencies) {
     const audioUri =
       (await files.findUri('cache', name)) ?? (await files.findUri('document', name));
     updateTurn(turn.id, { audioState: 'ready', audioUri });
+    if (interruptedDownloads.length === 0) retryTimer.reset();
   }
 
   /** Schedules a retry, or takes the final charge if the server no longer has the audio. */
