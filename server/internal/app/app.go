@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"sync/atomic"
 
 	"github.com/redis/go-redis/v9"
 
@@ -32,9 +33,10 @@ type Options struct {
 type App struct {
 	httpapi.Services
 
-	config      config.Server
-	redisClient *redis.Client
-	mail        *mail.Service
+	config         config.Server
+	redisClient    *redis.Client
+	mail           *mail.Service
+	areJobsRunning atomic.Bool
 }
 
 // New connects to PostgreSQL and creates the services. Redis need not be reachable.
@@ -82,6 +84,10 @@ func New(ctx context.Context, serverConfig config.Server, options Options) (*App
 // Close closes the WebSockets and the connections to Redis and PostgreSQL.
 func (a *App) Close() error {
 	stopComponent("events", a.Events.Close)
+	if a.areJobsRunning.Load() {
+		// asynq panics if its Redis client closes before it has stopped. The process's exit closes it.
+		return database.Close(a.DB)
+	}
 	return errors.Join(a.redisClient.Close(), database.Close(a.DB))
 }
 

@@ -37,7 +37,11 @@ func (a *App) Serve(ctx context.Context, listener net.Listener, extensions httpa
 	if err != nil {
 		return err
 	}
-	defer stopComponent("jobs", jobRunner.Stop)
+	a.areJobsRunning.Store(true)
+	defer stopComponent("jobs", func() {
+		jobRunner.Stop()
+		a.areJobsRunning.Store(false)
+	})
 	defer a.drainRequests(httpServer)
 
 	serveErrors := make(chan error, 1)
