@@ -7,7 +7,7 @@ import (
 )
 
 // AudioRetention is how long synthesized audio can be downloaded.
-const AudioRetention = 10 * time.Minute
+var AudioRetention = time.Duration(Limits.AudioRetentionMs) * time.Millisecond
 
 // Config holds the timeouts and the refund limit.
 type Config struct {

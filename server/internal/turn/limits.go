@@ -11,6 +11,7 @@ type LimitValues struct {
 	MinimumBalanceSec         int `json:"minimumBalanceSec"`
 	MaxAudioDurationMs        int `json:"maxAudioDurationMs"`
 	MaxAudioBytes             int `json:"maxAudioBytes"`
+	AudioRetentionMs          int `json:"audioRetentionMs"`
 	MaxFreeSilenceMs          int `json:"maxFreeSilenceMs"`
 	SynthesisSurchargePercent int `json:"synthesisSurchargePercent"`
 	MaxRecentTurnCount        int `json:"maxRecentTurnCount"`

@@ -1,10 +1,10 @@
+import turnLimits from '../../generated/turnLimits.json';
 import { createBackoffTimer } from '../../utils/backoffTimer';
 import { runWithTimeout } from '../../utils/runWithTimeout';
 
 // The server holds the request until synthesis ends.
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 const RETRY_DELAYS = { initialDelayMs: 2000, maxDelayMs: 30_000 };
-const SERVER_AUDIO_RETENTION_MS = 10 * 60_000;
 
 /**
  * @typedef {object} Download
@@ -16,7 +16,7 @@ const SERVER_AUDIO_RETENTION_MS = 10 * 60_000;
 const getFileName = (turn) => `${turn.id}.mp3`;
 
 function isPermanentlyUnavailable(turn, { audioState }) {
-  const hasExpired = Date.now() - Date.parse(turn.createdAt) > SERVER_AUDIO_RETENTION_MS;
+  const hasExpired = Date.now() - Date.parse(turn.createdAt) > turnLimits.audioRetentionMs;
   return audioState === 'failed' || (audioState === 'delivered' && hasExpired);
 }
 
