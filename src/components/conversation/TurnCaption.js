@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePaneTranslation } from '../../i18n/TextLanguageContext';
 import { formatCharge } from '../../utils/durations';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { CutOffMark } from '../common/CutOffMark';
 
 /**
  * A turn's charge and the caveats that apply to it.
@@ -19,14 +19,7 @@ export function TurnCaption({ turn, hasAccuracyHint, style }) {
       <AppText variant="caption" color="textMuted" language="en">
         {formatCharge(turn.chargedSec)}
       </AppText>
-      {turn.isCutOff && (
-        <View style={styles.cutOff}>
-          <Icon name="scissors" size={13} color="warning" />
-          <AppText variant="caption" color="warning">
-            {t('bubble.cutOff')}
-          </AppText>
-        </View>
-      )}
+      {turn.isCutOff && <CutOffMark label={t('bubble.cutOff')} />}
       {hasAccuracyHint && (
         <AppText variant="caption" color="textMuted">
           {t('bubble.inaccurate')}
@@ -43,5 +36,4 @@ export function TurnCaption({ turn, hasAccuracyHint, style }) {
 
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  cutOff: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

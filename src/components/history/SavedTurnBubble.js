@@ -7,7 +7,7 @@ import { partnerPalette } from '../../theme/palettes';
 import { formatCharge } from '../../utils/durations';
 import { getTextForReader, OWNER, PARTNER } from '../../utils/speakers';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { CutOffMark } from '../common/CutOffMark';
 import { IconButton } from '../common/IconButton';
 
 /**
@@ -45,14 +45,7 @@ export function SavedTurnBubble({ turn, conversation, isPlaying, onPlay, onStop,
           <AppText selectable color="textMuted" language={conversation.langB} variant="secondary">
             {getTextForReader(turn, PARTNER)}
           </AppText>
-          {turn.isCutOff && (
-            <View style={styles.cutOffNote}>
-              <Icon name="scissors" size={14} color="warning" />
-              <AppText variant="caption" color="warning">
-                {t('detail.cutOff')}
-              </AppText>
-            </View>
-          )}
+          {turn.isCutOff && <CutOffMark label={t('detail.cutOff')} />}
         </View>
         <View style={styles.footer}>
           <AppText variant="caption" color="textMuted" style={styles.caption}>
@@ -86,7 +79,6 @@ const styles = StyleSheet.create({
   ownerBubble: { alignSelf: 'flex-end', borderBottomRightRadius: radii.tail },
   partnerBubble: { alignSelf: 'flex-start', borderBottomLeftRadius: radii.tail },
   texts: { gap: 4, paddingHorizontal: 14, paddingTop: 12 },
-  cutOffNote: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   footer: { flexDirection: 'row', alignItems: 'center', marginTop: -4, paddingLeft: 14 },
   caption: { flexGrow: 1, flexShrink: 1, marginRight: 8 },
 });
