@@ -1,4 +1,4 @@
-export const INITIAL_BALANCE_SEC = 600;
+const INITIAL_BALANCE_SEC = 600;
 
 /** A route returns this to answer with the API's error body. */
 export function createErrorResponse(status, code) {
